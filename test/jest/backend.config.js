@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('./transformSettings'),
+  displayName: 'backend',
+  testMatch: ['<rootDir>/backend/**/*.test.ts'],
+};

@@ -1,0 +1,24 @@
+const path = require('node:path');
+
+/** Dependencies that ship only ES modules or Flow sources. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@notifee',
+  'cheap-ruler',
+  'flatbush',
+  'flatqueue',
+  'kdbush',
+  'react-error-boundary',
+  'standard-navigation',
+  'suncalc',
+  'supercluster',
+  'uuid',
+];
+
+module.exports = {
+  rootDir: path.join(__dirname, '../..'),
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/build'],
+};

@@ -1,0 +1,4 @@
+// PENDING(geodata)
+export interface GroundDataSource {
+  loadCatalog(): Promise<unknown>;
+}

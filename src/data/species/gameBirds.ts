@@ -1,0 +1,135 @@
+import type { Species } from '../../types/reference';
+
+export const GAME_BIRDS: readonly Species[] = [
+  {
+    id: 'common-pheasant',
+    nameSl: 'Fazan',
+    nameEn: 'Common pheasant',
+    latin: 'Phasianus colchicus',
+    category: 'birds',
+    iconKey: 'common-pheasant',
+    protected: false,
+    description: {
+      sl: 'Petelin je bakrene barve, s temnozeleno glavo, rdečimi lici in pogosto belim ovratnikom. Kokoš je svetlo rjavo grahasta. Oba imata dolg, koničast rep in gole noge.',
+      en: 'The cock is copper with a dark green head, red face and often a white collar. The hen is mottled pale brown. Both have a long, pointed tail and bare legs.',
+    },
+    size: {
+      sl: 'Petelin 70–90 cm, kokoš 55–70 cm, teža 0,9–1,5 kg',
+      en: 'Cock 70–90 cm, hen 55–70 cm, 0.9–1.5 kg',
+    },
+    habitat: {
+      sl: 'Naseljena vrsta; nižinska polja z mejicami, logi in trstičjem',
+      en: 'Introduced; lowland fields with hedges, copses and reeds',
+    },
+    matingSeason: { sl: 'Od marca do junija', en: 'March to June' },
+    lookAlikeIds: ['black-grouse'],
+  },
+  {
+    id: 'grey-partridge',
+    nameSl: 'Poljska jerebica',
+    nameEn: 'Grey partridge',
+    latin: 'Perdix perdix',
+    category: 'birds',
+    iconKey: 'grey-partridge',
+    protected: false,
+    description: {
+      sl: 'Majhna, okrogla poljska kura z oranžnim obrazom, sivimi prsmi in rjastim repom; na trebuhu ima pogosto temno podkev. Jata vzleti hkrati in leti nizko. Divjad so samo gojene ptice.',
+      en: 'A small, round field bird with an orange face, grey breast and rusty tail, often with a dark horseshoe on the belly. A covey rises together and flies low. Only captive-bred birds are game.',
+    },
+    size: { sl: 'Dolžina 28–32 cm, teža 350–450 g', en: '28–32 cm long, 350–450 g' },
+    habitat: {
+      sl: 'Odprta polja s travnatimi robovi in ledino',
+      en: 'Open farmland with grassy margins and fallow',
+    },
+    matingSeason: {
+      sl: 'Pari nastanejo februarja, gnezdi od aprila do junija',
+      en: 'Pairs form in February; nests from April to June',
+    },
+    lookAlikeIds: ['hazel-grouse'],
+  },
+  {
+    id: 'mallard',
+    nameSl: 'Raca mlakarica',
+    nameEn: 'Mallard',
+    latin: 'Anas platyrhynchos',
+    category: 'birds',
+    iconKey: 'mallard',
+    protected: false,
+    description: {
+      sl: 'Racman ima zeleno glavo, rumen kljun, bel ovratnik in kostanjeve prsi; raca je rjavo grahasta. Oba imata oranžne noge in belo obrobljeno modro zrcalce na peruti.',
+      en: 'The drake has a green head, yellow bill, white collar and chestnut breast; the female is mottled brown. Both have orange legs and a blue wing patch edged with white.',
+    },
+    size: { sl: 'Dolžina 50–65 cm, teža 0,8–1,5 kg', en: '50–65 cm long, 0.8–1.5 kg' },
+    habitat: {
+      sl: 'Reke, jezera, ribniki in močvirja po vsej Sloveniji',
+      en: 'Rivers, lakes, ponds and marshes throughout Slovenia',
+    },
+    matingSeason: {
+      sl: 'Pari nastanejo jeseni, gnezdi od marca do junija',
+      en: 'Pairs form in autumn; nests from March to June',
+    },
+    aliases: ['divja raca', 'duck'],
+    lookAlikeIds: ['teal'],
+  },
+  {
+    id: 'eurasian-jay',
+    nameSl: 'Šoja',
+    nameEn: 'Eurasian jay',
+    latin: 'Garrulus glandarius',
+    category: 'birds',
+    iconKey: 'eurasian-jay',
+    protected: false,
+    description: {
+      sl: 'Rožnatorjava ptica s črnim brkom in modro-črno progastim poljem na peruti. V letu izstopata bela trtica in črn rep. Oglaša se s hreščečim krikom.',
+      en: 'A pinkish-brown bird with a black moustache and a blue, finely barred wing patch. The white rump and black tail stand out in flight. Its call is a harsh screech.',
+    },
+    size: { sl: 'Dolžina 32–35 cm, teža 140–190 g', en: '32–35 cm long, 140–190 g' },
+    habitat: {
+      sl: 'Listnati in mešani gozdovi, zlasti hrastovi',
+      en: 'Broadleaf and mixed forest, especially with oak',
+    },
+    matingSeason: { sl: 'Gnezdi od aprila do junija', en: 'Nests from April to June' },
+  },
+  {
+    id: 'eurasian-magpie',
+    nameSl: 'Sraka',
+    nameEn: 'Eurasian magpie',
+    latin: 'Pica pica',
+    category: 'birds',
+    iconKey: 'eurasian-magpie',
+    protected: false,
+    description: {
+      sl: 'Črna ptica z belim trebuhom in rameni ter zelo dolgim, stopničastim repom z zelenim leskom. Oglaša se z glasnim regljanjem.',
+      en: 'Black with a white belly and shoulders and a very long, graduated tail with a green sheen. Its call is a loud chatter.',
+    },
+    size: {
+      sl: 'Dolžina 40–51 cm, od tega polovica rep; teža 180–270 g',
+      en: '40–51 cm long, half of it tail; 180–270 g',
+    },
+    habitat: {
+      sl: 'Odprta krajina z drevjem in mejicami, vasi in mesta',
+      en: 'Open country with trees and hedges, villages and towns',
+    },
+    matingSeason: { sl: 'Gnezdi od marca do junija', en: 'Nests from March to June' },
+  },
+  {
+    id: 'hooded-crow',
+    nameSl: 'Siva vrana',
+    nameEn: 'Hooded crow',
+    latin: 'Corvus cornix',
+    category: 'birds',
+    iconKey: 'hooded-crow',
+    protected: false,
+    description: {
+      sl: 'Hrbet in trebuh sta pepelnato siva, glava, oprsje, peruti in rep pa črni. Oko je temno, rep na koncu rahlo zaobljen. Pogosto se zbira v jate.',
+      en: 'The back and belly are ash grey; the head, bib, wings and tail are black. The eye is dark and the tail only slightly rounded. It often gathers in flocks.',
+    },
+    size: { sl: 'Dolžina 44–51 cm, teža 400–600 g', en: '44–51 cm long, 400–600 g' },
+    habitat: {
+      sl: 'Polja, gozdni robovi in naselja',
+      en: 'Farmland, forest edges and settlements',
+    },
+    matingSeason: { sl: 'Gnezdi od marca do junija', en: 'Nests from March to June' },
+    lookAlikeIds: ['raven', 'jackdaw'],
+  },
+];

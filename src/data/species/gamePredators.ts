@@ -1,0 +1,136 @@
+import type { Species } from '../../types/reference';
+
+export const GAME_PREDATORS: readonly Species[] = [
+  {
+    id: 'red-fox',
+    nameSl: 'Lisica',
+    nameEn: 'Red fox',
+    latin: 'Vulpes vulpes',
+    category: 'predators',
+    iconKey: 'red-fox',
+    protected: false,
+    description: {
+      sl: 'Rdečerjava, z belim grlom, ozkim gobcem in velikimi uhlji, ki so zadaj črni. Dolg, košat rep ima navadno belo konico.',
+      en: 'Red-brown with a white throat, a narrow muzzle and large ears that are black behind. The long, bushy tail usually has a white tip.',
+    },
+    size: {
+      sl: 'Trup 60–80 cm, rep 35–45 cm, teža 5–9 kg',
+      en: 'Body 60–80 cm, tail 35–45 cm, 5–9 kg',
+    },
+    habitat: {
+      sl: 'Povsod od morja do visokogorja, tudi v naseljih',
+      en: 'Everywhere from the coast to high mountains, also in settlements',
+    },
+    matingSeason: { sl: 'Januar in februar', en: 'January and February' },
+  },
+  {
+    id: 'golden-jackal',
+    nameSl: 'Šakal',
+    nameEn: 'Golden jackal',
+    latin: 'Canis aureus',
+    category: 'predators',
+    iconKey: 'golden-jackal',
+    protected: false,
+    description: {
+      sl: 'Rumenkasto siv, s temnejšim hrbtom in rjastimi nogami. Je višji od lisice, a precej manjši in vitkejši od odraslega volka; podoben mu je lahko mlad volk. Rep je kratek, s temno konico.',
+      en: 'Yellowish grey with a darker back and rusty legs. It stands taller than a fox but is much smaller and slimmer than an adult wolf; a young wolf can look similar. The tail is short and dark-tipped.',
+    },
+    size: { sl: 'Plečna višina 40–50 cm, teža 9–15 kg', en: '40–50 cm at the shoulder, 9–15 kg' },
+    habitat: {
+      sl: 'Grmišča, mokrišča in kmetijska krajina, največ na Primorskem',
+      en: 'Scrub, wetlands and farmland, most often in Primorska',
+    },
+    matingSeason: { sl: 'Od januarja do marca', en: 'January to March' },
+    aliases: ['zlati šakal'],
+    lookAlikeIds: ['wolf'],
+  },
+  {
+    id: 'badger',
+    nameSl: 'Jazbec',
+    nameEn: 'Badger',
+    latin: 'Meles meles',
+    category: 'predators',
+    iconKey: 'badger',
+    protected: false,
+    description: {
+      sl: 'Čokat in kratkonog, s sivim hrbtom, črnim trebuhom in kratkim repom. Po beli glavi mu čez oči tečeta črni progi. Iz jazbine pride v mraku.',
+      en: 'Stocky and short-legged, with a grey back, black underside and short tail. Two black stripes run through the eyes along the white head. It leaves its sett at dusk.',
+    },
+    size: { sl: 'Trup 60–90 cm, teža 8–18 kg', en: 'Body 60–90 cm, 8–18 kg' },
+    habitat: {
+      sl: 'Listnati in mešani gozdovi ob travnikih in poljih',
+      en: 'Broadleaf and mixed forest beside meadows and fields',
+    },
+    matingSeason: { sl: 'Večinoma od februarja do maja', en: 'Mainly February to May' },
+  },
+  {
+    id: 'stone-marten',
+    nameSl: 'Kuna belica',
+    nameEn: 'Stone marten',
+    latin: 'Martes foina',
+    category: 'predators',
+    iconKey: 'stone-marten',
+    protected: false,
+    description: {
+      sl: 'Vitka, sivorjava, s košatim repom in rožnatim smrčkom. Bela lisa na grlu se navadno razcepi in sega na sprednji nogi.',
+      en: 'Slender and grey-brown, with a bushy tail and a pinkish nose. The white throat patch usually forks and runs onto both front legs.',
+    },
+    size: {
+      sl: 'Trup 40–50 cm, rep 22–27 cm, teža 1,1–2,2 kg',
+      en: 'Body 40–50 cm, tail 22–27 cm, 1.1–2.2 kg',
+    },
+    habitat: {
+      sl: 'Vasi, gospodarska poslopja, skalovje in gozdni robovi',
+      en: 'Villages, farm buildings, rocky ground and forest edges',
+    },
+    matingSeason: { sl: 'Od junija do avgusta', en: 'June to August' },
+    aliases: ['beech marten'],
+    lookAlikeIds: ['polecat'],
+  },
+  {
+    id: 'pine-marten',
+    nameSl: 'Kuna zlatica',
+    nameEn: 'Pine marten',
+    latin: 'Martes martes',
+    category: 'predators',
+    iconKey: 'pine-marten',
+    protected: false,
+    description: {
+      sl: 'Kostanjevo rjava, s temnim smrčkom in velikimi, svetlo obrobljenimi uhlji. Lisa na grlu je rumenkasta in navadno ni razcepljena. Odlično pleza.',
+      en: 'Chestnut brown, with a dark nose and large, pale-edged ears. The throat patch is yellowish and usually not forked. It is an excellent climber.',
+    },
+    size: {
+      sl: 'Trup 40–55 cm, rep 22–28 cm, teža 0,8–1,8 kg',
+      en: 'Body 40–55 cm, tail 22–28 cm, 0.8–1.8 kg',
+    },
+    habitat: {
+      sl: 'Strnjeni iglasti in mešani gozdovi s starim drevjem',
+      en: 'Unbroken conifer and mixed forest with old trees',
+    },
+    matingSeason: { sl: 'Julij in avgust', en: 'July and August' },
+    lookAlikeIds: ['polecat'],
+  },
+  {
+    id: 'raccoon-dog',
+    nameSl: 'Rakunasti pes',
+    nameEn: 'Raccoon dog',
+    latin: 'Nyctereutes procyonoides',
+    category: 'predators',
+    iconKey: 'raccoon-dog',
+    protected: false,
+    description: {
+      sl: 'Velik kot lisica, a kratkonog, z dolgo sivorjavo dlako in zalizci. Črna obrazna maska je med očmi prekinjena. Kratek rep nima obročev.',
+      en: 'The size of a fox but short-legged, with long grey-brown fur and side whiskers. The black face mask is broken between the eyes. The short tail has no rings.',
+    },
+    size: {
+      sl: 'Trup 50–70 cm, rep 15–25 cm, teža 4–10 kg',
+      en: 'Body 50–70 cm, tail 15–25 cm, 4–10 kg',
+    },
+    habitat: {
+      sl: 'Tujerodna in pri nas zelo redka vrsta; vlažni gozdovi in obrežja',
+      en: 'Non-native and very rare in Slovenia; damp woods and riverbanks',
+    },
+    matingSeason: { sl: 'Februar in marec', en: 'February and March' },
+    aliases: ['enok'],
+  },
+];

@@ -1,0 +1,150 @@
+import type { Species } from '../../types/reference';
+
+export const PROTECTED_PREDATORS: readonly Species[] = [
+  {
+    id: 'brown-bear',
+    nameSl: 'Rjavi medved',
+    nameEn: 'Brown bear',
+    latin: 'Ursus arctos',
+    category: 'predators',
+    iconKey: 'brown-bear',
+    protected: true,
+    description: {
+      sl: 'Naša največja zver. Ima široko glavo z okroglimi uhlji in plečno grbo, repa pa ni videti. V slabi svetlobi je mlad medved lahko podoben divjemu prašiču, ki ima dolg rilec in viden rep.',
+      en: 'Our largest predator, with a broad head, round ears, a shoulder hump and no visible tail. In poor light a young bear can resemble a wild boar, which has a long snout and a visible tail.',
+    },
+    size: {
+      sl: 'Dolžina 150–220 cm; samec 120–300 kg, samica 80–160 kg',
+      en: '150–220 cm long; male 120–300 kg, female 80–160 kg',
+    },
+    habitat: {
+      sl: 'Dinarski gozdovi Kočevske in Notranjske, redkeje Alpe',
+      en: 'The Dinaric forests of Kočevska and Notranjska, less often the Alps',
+    },
+    matingSeason: { sl: 'Od maja do julija', en: 'May to July' },
+  },
+  {
+    id: 'wolf',
+    nameSl: 'Volk',
+    nameEn: 'Wolf',
+    latin: 'Canis lupus',
+    category: 'predators',
+    iconKey: 'wolf',
+    protected: true,
+    description: {
+      sl: 'Dolgonog, rumenkasto siv, z močnim vratom, široko glavo, svetlimi lici in povešenim repom. Po sprednjih nogah mu pogosto teče črna proga. Mladiči so poleti in jeseni lahko veliki kot šakal.',
+      en: 'Long-legged and yellowish grey, with a strong neck, broad head, pale cheeks and a hanging tail. A black line often runs down the front legs. In summer and autumn the young can be the size of a jackal.',
+    },
+    size: { sl: 'Plečna višina 65–80 cm, teža 28–50 kg', en: '65–80 cm at the shoulder, 28–50 kg' },
+    habitat: {
+      sl: 'Obsežni gozdovi dinarskega in alpskega sveta',
+      en: 'Large forests of the Dinaric and Alpine regions',
+    },
+    matingSeason: { sl: 'Od januarja do marca', en: 'January to March' },
+  },
+  {
+    id: 'eurasian-lynx',
+    nameSl: 'Ris',
+    nameEn: 'Eurasian lynx',
+    latin: 'Lynx lynx',
+    category: 'predators',
+    iconKey: 'eurasian-lynx',
+    protected: true,
+    description: {
+      sl: 'Visokonoga mačka s čopki na uhljih, zalizci in zelo kratkim repom s črno konico. Kožuh je rdečkasto siv in večinoma pegast.',
+      en: 'A tall cat with ear tufts, side whiskers and a very short, black-tipped tail. The coat is reddish grey and usually spotted.',
+    },
+    size: { sl: 'Plečna višina 55–70 cm, teža 15–28 kg', en: '55–70 cm at the shoulder, 15–28 kg' },
+    habitat: {
+      sl: 'Mirni, skalnati gozdovi Kočevske, Notranjske in Julijskih Alp',
+      en: 'Quiet, rocky forests of Kočevska, Notranjska and the Julian Alps',
+    },
+    matingSeason: { sl: 'Februar in marec', en: 'February and March' },
+    aliases: ['evrazijski ris'],
+  },
+  {
+    id: 'wildcat',
+    nameSl: 'Divja mačka',
+    nameEn: 'Wildcat',
+    latin: 'Felis silvestris',
+    category: 'predators',
+    iconKey: 'wildcat',
+    protected: true,
+    description: {
+      sl: 'Podobna je močni tigrasti domači mački z zabrisanimi progami. Debel rep ima ločene črne obroče in topo črno konico; temna hrbtna proga se konča pri korenu repa.',
+      en: 'Like a sturdy tabby cat with faint stripes. The thick tail has separate black rings and a blunt black tip; the dark line on the back stops at the base of the tail.',
+    },
+    size: {
+      sl: 'Trup 50–70 cm, rep okoli 30 cm, teža 3–7 kg',
+      en: 'Body 50–70 cm, tail about 30 cm, 3–7 kg',
+    },
+    habitat: {
+      sl: 'Topli listnati gozdovi, predvsem v južni Sloveniji',
+      en: 'Warm broadleaf forest, mainly in southern Slovenia',
+    },
+    matingSeason: { sl: 'Od januarja do marca', en: 'January to March' },
+  },
+  {
+    id: 'otter',
+    nameSl: 'Vidra',
+    nameEn: 'Otter',
+    latin: 'Lutra lutra',
+    category: 'predators',
+    iconKey: 'otter',
+    protected: true,
+    description: {
+      sl: 'Ima dolgo, gibčno rjavo telo, plosko glavo in svetlo grlo. Rep je odlakan, pri korenu debel in proti koncu zožen. Plava nizko v vodi in se pogosto potaplja.',
+      en: 'A long, supple brown body with a flat head and a pale throat. The tail is furred, thick at the base and tapering. It swims low in the water and dives often.',
+    },
+    size: {
+      sl: 'Trup 60–90 cm, rep 35–45 cm, teža 6–12 kg',
+      en: 'Body 60–90 cm, tail 35–45 cm, 6–12 kg',
+    },
+    habitat: {
+      sl: 'Reke, potoki in jezera z ribami in zaraščenimi bregovi, zlasti na Goričkem',
+      en: 'Rivers, streams and lakes with fish and overgrown banks, notably in Goričko',
+    },
+    matingSeason: { sl: 'Vse leto', en: 'All year' },
+  },
+  {
+    id: 'polecat',
+    nameSl: 'Dihur',
+    nameEn: 'Polecat',
+    latin: 'Mustela putorius',
+    category: 'predators',
+    iconKey: 'polecat',
+    protected: true,
+    description: {
+      sl: 'Temno rjav, na bokih pa proseva rumenkasta podlanka. Od kun ga ločijo bel gobček, temna maska čez oči in temno grlo brez lise.',
+      en: 'Dark brown, with yellowish underfur showing on the flanks. A white muzzle, a dark mask across the eyes and a dark throat without a patch set it apart from the martens.',
+    },
+    size: {
+      sl: 'Trup 30–45 cm, rep 12–18 cm, teža 0,5–1,5 kg',
+      en: 'Body 30–45 cm, tail 12–18 cm, 0.5–1.5 kg',
+    },
+    habitat: {
+      sl: 'Obrežja, mokrišča, mejice in okolica kmetij',
+      en: 'Riverbanks, wetlands, hedges and farmyards',
+    },
+    matingSeason: { sl: 'Od marca do maja', en: 'March to May' },
+  },
+  {
+    id: 'weasel',
+    nameSl: 'Mala podlasica',
+    nameEn: 'Weasel',
+    latin: 'Mustela nivalis',
+    category: 'predators',
+    iconKey: 'weasel',
+    protected: true,
+    description: {
+      sl: 'Najmanjša zver: zelo vitka, zgoraj rjava in spodaj bela. Kratek rep nima črne konice. Giblje se sunkovito in se pogosto postavi na zadnje noge.',
+      en: 'The smallest predator: very slender, brown above and white below. The short tail has no black tip. It moves in quick bursts and often stands on its hind legs.',
+    },
+    size: { sl: 'Trup 15–25 cm, teža 30–150 g', en: 'Body 15–25 cm, 30–150 g' },
+    habitat: {
+      sl: 'Travniki, mejice, suhi zidovi in gozdni robovi',
+      en: 'Meadows, hedges, stone walls and forest edges',
+    },
+    matingSeason: { sl: 'Večinoma od marca do avgusta', en: 'Mainly March to August' },
+  },
+];

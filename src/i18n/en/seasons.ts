@@ -1,0 +1,21 @@
+export const seasons = {
+  open: 'Open',
+  closed: 'Closed',
+  protected: 'Protected',
+  partlyOpen: 'Open · {{openSeasonCount}} of {{seasonCount}}',
+  openWithQualifier: 'Open · {{qualifier}}',
+  openNowOnly: 'Open now only',
+  openOnly: 'Open only',
+  today: 'Today, {{date}}',
+  pickDate: 'Check another day',
+  notToday: 'Not today: {{date}}',
+  backToToday: 'Back to today',
+  allYear: 'All year',
+  lastDay: 'last day',
+  opensIn_one: 'opens in {{count}} day',
+  opensIn_other: 'opens in {{count}} days',
+  endsIn_one: 'ends in {{count}} day',
+  endsIn_other: 'ends in {{count}} days',
+  source:
+    'Source: {{decree}}. Data of {{date}}. An open season is not a permission: your ground’s harvest plan also applies.',
+};

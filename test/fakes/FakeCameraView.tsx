@@ -1,0 +1,4 @@
+// PENDING(editor)
+export function FakeCameraView() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PENDING(map)
+export function FakeMapView() {
+  return null;
+}

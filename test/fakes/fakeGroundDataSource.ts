@@ -1,0 +1,4 @@
+// PENDING(geodata)
+export function createFakeGroundDataSource() {
+  return { loadCatalog: async () => null };
+}

@@ -1,0 +1,19 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type { ReactElement } from 'react';
+import { colors, type ColorName } from '../../theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the enclosing control or the adjacent text carries the accessible label. */
+export function Icon({ name, size = 24, color = 'bodyText' }: IconProps): ReactElement {
+  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
+}

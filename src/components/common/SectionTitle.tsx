@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { AppText } from './AppText';
+
+export function SectionTitle({ title }: { title: string }): ReactElement {
+  return (
+    <AppText role="heading" variant="section" color="headingText">
+      {title}
+    </AppText>
+  );
+}

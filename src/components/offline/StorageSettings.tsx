@@ -1,0 +1,4 @@
+// PENDING(tiles)
+export function StorageSettings(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// PENDING(group)
+export function GroupSessionProvider({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}

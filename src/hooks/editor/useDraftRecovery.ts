@@ -1,0 +1,2 @@
+// PENDING(editor)
+export function useDraftRecovery(): void {}

@@ -1,0 +1,2 @@
+// PENDING(lists)
+export function useFileCleanup(): void {}

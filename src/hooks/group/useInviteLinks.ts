@@ -1,0 +1,2 @@
+// PENDING(group)
+export function useInviteLinks(): void {}

@@ -1,0 +1,13 @@
+import { useDraftRecovery } from '../hooks/editor/useDraftRecovery';
+import { useFileCleanup } from '../hooks/entries/useFileCleanup';
+import { useInviteLinks } from '../hooks/group/useInviteLinks';
+import { useSeasonNotifications } from '../hooks/notifications/useSeasonNotifications';
+
+/** Work that belongs to no screen. Mounted once, when navigation is ready. */
+export function AppEffects(): null {
+  useSeasonNotifications();
+  useInviteLinks();
+  useDraftRecovery();
+  useFileCleanup();
+  return null;
+}

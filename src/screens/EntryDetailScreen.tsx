@@ -1,0 +1,4 @@
+// PENDING(lists)
+export default function EntryDetailScreen(): null {
+  return null;
+}

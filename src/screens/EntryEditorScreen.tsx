@@ -1,0 +1,4 @@
+// PENDING(editor)
+export default function EntryEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PENDING(group)
+export default function GroupScreen(): null {
+  return null;
+}

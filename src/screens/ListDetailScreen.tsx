@@ -1,0 +1,4 @@
+// PENDING(lists)
+export default function ListDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PENDING(map)
+export default function MapScreen(): null {
+  return null;
+}

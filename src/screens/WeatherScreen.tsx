@@ -1,0 +1,4 @@
+// PENDING(weather)
+export default function WeatherScreen(): null {
+  return null;
+}

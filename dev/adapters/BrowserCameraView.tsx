@@ -1,0 +1,4 @@
+// PENDING(editor)
+export function BrowserCameraView(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PENDING(editor)
+export function BrowserVideoPlayer(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PENDING(map)
+export function LeafletMapView(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PENDING(geodata)
+export async function describePoint(_input: string): Promise<object> {
+  return {};
+}

@@ -1,0 +1,4 @@
+// PENDING(exchange)
+export async function inspectImportFile(_filePath: string): Promise<object> {
+  return {};
+}

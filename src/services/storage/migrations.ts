@@ -55,6 +55,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       durationSec REAL
     )`,
     'CREATE INDEX mediaByEntry ON media (entryId, takenAt)',
+    'CREATE INDEX mediaByPath ON media (localPath)',
     'CREATE TABLE pendingFileDeletions (localPath TEXT PRIMARY KEY NOT NULL)',
   ],
 ];

@@ -3,6 +3,20 @@ import type { SqlStatement, SqlValue } from '../../platform/storage';
 /** SQLITE_MAX_VARIABLE_NUMBER before SQLite 3.32. */
 export const MAX_SQL_PARAMETERS = 999;
 
+/** A boolean SQL expression with the values of its placeholders. */
+export interface SqlCondition {
+  sql: string;
+  parameters: readonly string[];
+}
+
+/** The conjunction of `conditions`; true when there are none. */
+export function joinConditions(conditions: readonly SqlCondition[]): SqlCondition {
+  return {
+    sql: conditions.map(({ sql }) => `(${sql})`).join(' AND ') || '1',
+    parameters: conditions.flatMap(({ parameters }) => parameters),
+  };
+}
+
 export function buildPlaceholders(count: number): string {
   return `(${new Array(count).fill('?').join(',')})`;
 }

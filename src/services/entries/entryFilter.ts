@@ -1,7 +1,4 @@
 import type { AgeClass, EntryType, EventKind, Sex } from '../../types/entry';
-import type { ReferenceContent } from '../../types/reference';
-import { getSearchTerms } from '../common/searchText';
-import { searchSpecies } from '../species/speciesSearch';
 import { buildPlaceholders, type SqlCondition } from '../storage/sqlStatements';
 
 /** An entry must match every given field. Null matches the entries in which that field is unset. */
@@ -21,8 +18,8 @@ export interface EntryFieldFilter {
 
 export interface EntryFilter extends EntryFieldFilter {
   /**
-   * Each word must occur in the title, description, tag number, crop or a name of the species,
-   * ignoring case and diacritics.
+   * Each word must occur in the title, description, tag number, crop, a name of the species or the
+   * hunters' term for the sex and age class, ignoring case and diacritics.
    */
   query?: string;
 }
@@ -54,17 +51,4 @@ export function buildFieldConditions(filter: EntryFieldFilter): SqlCondition[] {
     });
   }
   return conditions;
-}
-
-export function buildSearchConditions(content: ReferenceContent, query = ''): SqlCondition[] {
-  return getSearchTerms(query).map(term => {
-    const speciesIds = searchSpecies(content, term).map(species => species.id);
-    // The ids share one parameter: one each would pass the limit for a query of many short words.
-    return speciesIds.length > 0
-      ? {
-          sql: "instr(searchText, ?) OR instr(?, ',' || speciesId || ',')",
-          parameters: [term, `,${speciesIds.join(',')},`],
-        }
-      : { sql: 'instr(searchText, ?)', parameters: [term] };
-  });
 }

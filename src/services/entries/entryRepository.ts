@@ -2,13 +2,9 @@ import type { PlatformServices } from '../../platform/PlatformServices';
 import type { Database } from '../../platform/storage';
 import type { Entry } from '../../types/entry';
 import { joinConditions, type SqlCondition } from '../storage/sqlStatements';
-import {
-  buildFieldConditions,
-  buildSearchConditions,
-  type EntryFieldFilter,
-  type EntryFilter,
-} from './entryFilter';
+import { buildFieldConditions, type EntryFieldFilter, type EntryFilter } from './entryFilter';
 import { convertRowToEntry, SELECT_ENTRIES_SQL, type EntryRow } from './entryRows';
+import { buildSearchConditions } from './entrySearch';
 
 export const ENTRY_PAGE_SIZE = 40;
 

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../../context/SettingsContext';
+import { useEntryFormatContext } from '../../hooks/entries/useEntryFormatContext';
+import { formatCoordinates, formatWgs } from '../../services/coordinates/formatCoordinates';
+import { formatEntrySummary, formatEntryTime } from '../../services/entries/formatEntry';
+import type { Entry } from '../../types/entry';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Row } from '../common/Row';
+import { EntryTypeBadge } from './EntryTypeBadge';
+
+interface EntryCardProps {
+  entry: Entry;
+  onPress(entry: Entry): void;
+}
+
+export function EntryCard({ entry, onPress }: EntryCardProps): ReactElement {
+  const formatContext = useEntryFormatContext();
+  const { coordinateFormat } = useSettings().settings;
+  const coordinateText = formatCoordinates(entry, coordinateFormat) ?? formatWgs(entry);
+  return (
+    <Card onPress={() => onPress(entry)}>
+      <Row gap="md">
+        <EntryTypeBadge type={entry.type} facilityKind={entry.facilityKind} size={44} />
+        <View style={styles.text}>
+          <AppText variant="title" numberOfLines={2}>
+            {entry.title}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {formatEntrySummary(entry, formatContext)}
+          </AppText>
+          <Row isWrapping style={styles.footer}>
+            <AppText variant="caption" color="headingText" isTabular style={styles.footerText}>
+              {formatEntryTime(entry, formatContext.formatters)}
+            </AppText>
+            <AppText variant="caption" color="hintText" isTabular style={styles.footerText}>
+              {coordinateText.replace('https://www.', '')}
+            </AppText>
+          </Row>
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, gap: 2 },
+  footer: { justifyContent: 'space-between', rowGap: 0 },
+  footerText: { flexShrink: 1 },
+});

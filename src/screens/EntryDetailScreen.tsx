@@ -1,4 +1,45 @@
-// PENDING(lists)
-export default function EntryDetailScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/common/Button';
+import { Card } from '../components/common/Card';
+import { Screen } from '../components/common/Screen';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { EntryActions } from '../components/entries/EntryActions';
+import { EntryDetails } from '../components/entries/EntryDetails';
+import { EntryHeading } from '../components/entries/EntryHeading';
+import { QueryFallback } from '../components/lists/QueryFallback';
+import { useTabNavigation } from '../hooks/common/useTabNavigation';
+import { useEntry } from '../hooks/entries/useEntry';
+import type { StackScreenProps } from '../navigation/routes';
+
+export default function EntryDetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<'EntryDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const openTab = useTabNavigation();
+  const entryQuery = useEntry(route.params.entryId);
+  const entry = entryQuery.data;
+  return (
+    <Screen
+      title={t('entries.screenTitle')}
+      footer={entry && <EntryActions entry={entry} onDeleted={navigation.goBack} />}
+    >
+      {entry ? (
+        <ScrollContent>
+          <EntryHeading entry={entry} />
+          <Button
+            icon="map-marker-outline"
+            label={t('entries.showOnMap')}
+            onPress={() => openTab('Map', { entryId: entry.id })}
+          />
+          <Card>
+            <EntryDetails entry={entry} />
+          </Card>
+        </ScrollContent>
+      ) : (
+        <QueryFallback query={entryQuery} notFoundTitle={t('entries.notFound')} />
+      )}
+    </Screen>
+  );
 }

@@ -25,3 +25,27 @@ export function buildListUpserts(lists: readonly List[]): SqlStatement[] {
 export function getLists(database: Database): Promise<List[]> {
   return database.executeQuery<List>('SELECT * FROM lists ORDER BY createdAt DESC');
 }
+
+export interface ListSummary {
+  list: List;
+  entryCount: number;
+}
+
+export async function getListSummaries(database: Database): Promise<ListSummary[]> {
+  const rows = await database.executeQuery<List & { entryCount: number }>(
+    `SELECT *, (SELECT COUNT(*) FROM entries WHERE listId = lists.id) AS entryCount
+      FROM lists ORDER BY createdAt DESC`,
+  );
+  return rows.map(({ entryCount, ...list }) => ({ list, entryCount }));
+}
+
+/** Creates the list, or renames it when `id` exists. Pass `createdAt` for a saved list. */
+export async function saveList(
+  database: Database,
+  { name, ...identity }: Pick<List, 'id' | 'name'> & { createdAt?: string },
+  now: Date,
+): Promise<List> {
+  const list = { ...buildList(name, now), ...identity, updatedAt: now.toISOString() };
+  await database.executeBatch(buildListUpserts([list]));
+  return list;
+}

@@ -1,0 +1,34 @@
+import { colors } from '.';
+
+export const baseMapColors = {
+  land: '#212A1E',
+  forest: '#1F2E1D',
+  settlement: '#2E3328',
+  road: '#565A48',
+  highway: '#77715A',
+  water: '#1B3440',
+} as const;
+
+export const mapShapeStyles = {
+  boundary: { strokeColor: colors.headingText, strokeWidth: 1.5, fillColor: colors.transparent },
+  highlightedGround: {
+    strokeColor: colors.accent,
+    strokeWidth: 3,
+    fillColor: 'rgba(110, 180, 90, 0.16)',
+  },
+  accuracy: {
+    strokeColor: colors.statusInfo,
+    strokeWidth: 1,
+    fillColor: 'rgba(66, 153, 245, 0.18)',
+  },
+  measurement: {
+    strokeColor: colors.textOnPrimary,
+    strokeWidth: 3,
+    fillColor: 'rgba(255, 255, 255, 0.2)',
+  },
+} as const;
+
+export const ownPositionColors = { dot: '#4299F5', halo: 'rgba(66, 153, 245, 0.28)' } as const;
+
+/** The own position is lowest, so that an entry recorded there can still be pressed. */
+export const markerZIndexes = { ownPosition: 1, entry: 2, selectedEntry: 3, overlay: 4 } as const;

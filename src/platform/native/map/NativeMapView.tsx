@@ -18,9 +18,9 @@ const CAMERA_ANIMATION = { duration: 300 };
 
 /** Resolves to null until the native map is ready and laid out. */
 async function readViewport(map: MapView): Promise<MapViewport | null> {
-  const [camera, corners] = await Promise.all([map.getCamera(), map.getMapBoundaries()]).catch(
-    () => [],
-  );
+  // Before that, Android rejects getCamera but crashes in getMapBoundaries, so the order matters.
+  const camera = await map.getCamera().catch(() => null);
+  const corners = camera && (await map.getMapBoundaries().catch(() => null));
   if (!camera?.zoom || !corners || corners.northEast.latitude <= corners.southWest.latitude) {
     return null;
   }

@@ -1,4 +1,6 @@
-import type { GroundDataSource } from '../../src/platform/groundData';
+import axios from 'axios';
+import type { GroundData, GroundDataSource } from '../../src/platform/groundData';
 
-// PENDING(geodata)
-export const browserGroundDataSource: GroundDataSource = { loadCatalog: async () => null };
+export const browserGroundDataSource: GroundDataSource = {
+  loadGroundData: async () => (await axios.get<GroundData>('/grounds.json')).data,
+};

@@ -1,8 +1,9 @@
 import type { GeoPoint } from '../../types/geo';
 import type { HuntingGround } from '../../types/ground';
+import { useGroundIndex } from './useGroundIndex';
 
-// PENDING(geodata)
-/** Undefined while the boundaries load or without a point; null where the point is in no ground. */
-export function useGroundAtPoint(_point: GeoPoint | null): HuntingGround | null | undefined {
-  return undefined;
+/** Undefined without the boundaries or a point; null where the point is in no ground. */
+export function useGroundAtPoint(point: GeoPoint | null): HuntingGround | null | undefined {
+  const { data: groundIndex } = useGroundIndex(point !== null);
+  return point ? groundIndex?.findGroundAtPoint(point) : undefined;
 }

@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
+  '@iconify-icons',
   '@notifee',
   'cheap-ruler',
   'flatbush',

@@ -1,7 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useImport } from '../../hooks/exchange/useImport';
+import { Button } from '../common/Button';
+import { ImportStatus } from './ImportStatus';
 
-// PENDING(exchange)
 /** A secondary button that runs the whole import flow. */
-export function ImportButton(_props: { style?: StyleProp<ViewStyle> }): null {
-  return null;
+export function ImportButton({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+  const { t } = useTranslation();
+  const importFlow = useImport();
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="file-import-outline"
+        label={t('exchange.import')}
+        onPress={importFlow.startImport}
+        style={style}
+      />
+      <ImportStatus flow={importFlow} />
+    </>
+  );
 }

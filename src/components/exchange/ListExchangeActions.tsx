@@ -1,7 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../../context/PlatformContext';
+import { useExport } from '../../hooks/exchange/useExport';
+import { useImport } from '../../hooks/exchange/useImport';
+import { getEntries } from '../../services/entries/entryRepository';
+import type { ExportFormat } from '../../services/exchange/export/exportTypes';
 import type { List } from '../../types/entry';
+import { ActionTile } from '../common/ActionTile';
+import { Row } from '../common/Row';
+import { ExportFormatSheet } from './ExportFormatSheet';
+import { ImportStatus } from './ImportStatus';
+import { ProgressDialog } from './ProgressDialog';
 
-// PENDING(exchange)
-/** The Export, Import and Share buttons of List detail, with their sheets and dialogs. */
-export function ListExchangeActions(_props: { list: List; entryCount: number }): null {
-  return null;
+interface ListExchangeActionsProps {
+  list: List;
+  entryCount: number;
+}
+
+/**
+ * The Export, Import and Share buttons of List detail. Export makes a file in a chosen format.
+ * Share sends the Excel file at once, with a note that tells the recipient how to open it.
+ */
+export function ListExchangeActions({ list, entryCount }: ListExchangeActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { database } = usePlatform();
+  const { progress, startExport } = useExport();
+  const importFlow = useImport();
+  const [isFormatSheetOpen, setIsFormatSheetOpen] = useState(false);
+
+  function exportList(format: ExportFormat, message?: string): void {
+    setIsFormatSheetOpen(false);
+    void startExport({
+      list,
+      format,
+      message,
+      loadEntries: () => getEntries(database, { listId: list.id }),
+    });
+  }
+
+  return (
+    <>
+      <Row>
+        <ActionTile
+          icon="file-export-outline"
+          label={t('exchange.export')}
+          isDisabled={entryCount === 0}
+          onPress={() => setIsFormatSheetOpen(true)}
+        />
+        <ActionTile
+          icon="file-import-outline"
+          label={t('exchange.import')}
+          onPress={importFlow.startImport}
+        />
+        <ActionTile
+          icon="share-variant"
+          label={t('common.share')}
+          isDisabled={entryCount === 0}
+          onPress={() =>
+            exportList('xlsx', t('exchange.shareMessage', { name: list.name, count: entryCount }))
+          }
+        />
+      </Row>
+      {isFormatSheetOpen && (
+        <ExportFormatSheet
+          listName={list.name}
+          onSelect={exportList}
+          onClose={() => setIsFormatSheetOpen(false)}
+        />
+      )}
+      <ProgressDialog title={t('exchange.exporting')} progress={progress} />
+      <ImportStatus flow={importFlow} />
+    </>
+  );
 }

@@ -10,7 +10,7 @@ export const GAME_BIRDS: readonly Species[] = [
     iconKey: 'common-pheasant',
     protected: false,
     description: {
-      sl: 'Petelin je bakrene barve, s temnozeleno glavo, rdečimi lici in pogosto belim ovratnikom. Kokoš je svetlo rjavo grahasta. Oba imata dolg, koničast rep in gole noge.',
+      sl: 'Petelin je bakrene barve, s temno zeleno glavo, rdečimi lici in pogosto belim ovratnikom. Kokoš je svetlo rjavo grahasta. Oba imata dolg, koničast rep in gole noge.',
       en: 'The cock is copper with a dark green head, red face and often a white collar. The hen is mottled pale brown. Both have a long, pointed tail and bare legs.',
     },
     size: {
@@ -80,7 +80,7 @@ export const GAME_BIRDS: readonly Species[] = [
     iconKey: 'eurasian-jay',
     protected: false,
     description: {
-      sl: 'Rožnatorjava ptica s črnim brkom in modro-črno progastim poljem na peruti. V letu izstopata bela trtica in črn rep. Oglaša se s hreščečim krikom.',
+      sl: 'Rožnato rjava ptica s črnim brkom in modro-črno progastim poljem na peruti. V letu izstopata bela trtica in črn rep. Oglaša se s hreščečim krikom.',
       en: 'A pinkish-brown bird with a black moustache and a blue, finely barred wing patch. The white rump and black tail stand out in flight. Its call is a harsh screech.',
     },
     size: { sl: 'Dolžina 32–35 cm, teža 140–190 g', en: '32–35 cm long, 140–190 g' },
@@ -99,7 +99,7 @@ export const GAME_BIRDS: readonly Species[] = [
     iconKey: 'eurasian-magpie',
     protected: false,
     description: {
-      sl: 'Črna ptica z belim trebuhom in rameni ter zelo dolgim, stopničastim repom z zelenim leskom. Oglaša se z glasnim regljanjem.',
+      sl: 'Črna ptica z belim trebuhom in rameni ter zelo dolgim, stopničastim repom z zelenim leskom. Oglaša se z glasnim, hreščečim krikom.',
       en: 'Black with a white belly and shoulders and a very long, graduated tail with a green sheen. Its call is a loud chatter.',
     },
     size: {
@@ -121,7 +121,7 @@ export const GAME_BIRDS: readonly Species[] = [
     iconKey: 'hooded-crow',
     protected: false,
     description: {
-      sl: 'Hrbet in trebuh sta pepelnato siva, glava, oprsje, peruti in rep pa črni. Oko je temno, rep na koncu rahlo zaobljen. Pogosto se zbira v jate.',
+      sl: 'Hrbet in trebuh sta pepelnato siva, glava, grlo, prsi, peruti in rep pa črni. Oko je temno, rep na koncu rahlo zaobljen. Pogosto se zbira v jatah.',
       en: 'The back and belly are ash grey; the head, bib, wings and tail are black. The eye is dark and the tail only slightly rounded. It often gathers in flocks.',
     },
     size: { sl: 'Dolžina 44–51 cm, teža 400–600 g', en: '44–51 cm long, 400–600 g' },

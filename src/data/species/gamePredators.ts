@@ -10,7 +10,7 @@ export const GAME_PREDATORS: readonly Species[] = [
     iconKey: 'red-fox',
     protected: false,
     description: {
-      sl: 'Rdečerjava, z belim grlom, ozkim gobcem in velikimi uhlji, ki so zadaj črni. Dolg, košat rep ima navadno belo konico.',
+      sl: 'Rdeče rjava, z belim grlom, ozkim gobcem in velikimi uhlji, ki so zadaj črni. Dolg, košat rep ima navadno belo konico.',
       en: 'Red-brown with a white throat, a narrow muzzle and large ears that are black behind. The long, bushy tail usually has a white tip.',
     },
     size: {
@@ -72,7 +72,7 @@ export const GAME_PREDATORS: readonly Species[] = [
     iconKey: 'stone-marten',
     protected: false,
     description: {
-      sl: 'Vitka, sivorjava, s košatim repom in rožnatim smrčkom. Bela lisa na grlu se navadno razcepi in sega na sprednji nogi.',
+      sl: 'Vitka, sivo rjava, s košatim repom in rožnatim smrčkom. Bela lisa na grlu se navadno razcepi in sega na sprednji nogi.',
       en: 'Slender and grey-brown, with a bushy tail and a pinkish nose. The white throat patch usually forks and runs onto both front legs.',
     },
     size: {
@@ -119,7 +119,7 @@ export const GAME_PREDATORS: readonly Species[] = [
     iconKey: 'raccoon-dog',
     protected: false,
     description: {
-      sl: 'Velik kot lisica, a kratkonog, z dolgo sivorjavo dlako in zalizci. Črna obrazna maska je med očmi prekinjena. Kratek rep nima obročev.',
+      sl: 'Velik kot lisica, a kratkonog, z dolgo sivo rjavo dlako in zalizci. Črna obrazna maska je med očmi prekinjena. Kratek rep nima obročev.',
       en: 'The size of a fox but short-legged, with long grey-brown fur and side whiskers. The black face mask is broken between the eyes. The short tail has no rings.',
     },
     size: {

@@ -18,7 +18,7 @@ export const HOOFED_GAME: readonly Species[] = [
     iconKey: 'roe-deer',
     protected: false,
     description: {
-      sl: 'Naša najmanjša vrsta iz družine jelenov. Poleti je rdečerjava, pozimi siva, ima črn smrček in svetlo zrcalo brez vidnega repa. Srnjak nosi kratko rogovje, navadno s tremi parožki na veji, in ga odvrže pozno jeseni.',
+      sl: 'Naša najmanjša vrsta iz družine jelenov. Poleti je rdeče rjava, pozimi siva, ima črn smrček in svetlo zrcalo brez vidnega repa. Srnjak nosi kratko rogovje, navadno s tremi parožki na veji, in ga odvrže pozno jeseni.',
       en: 'The smallest of our deer: red-brown in summer, grey in winter, with a black muzzle and a pale rump patch without a visible tail. The buck carries short antlers, usually of three points each, and casts them in late autumn.',
     },
     size: { sl: 'Plečna višina 65–75 cm, teža 17–30 kg', en: '65–75 cm at the shoulder, 17–30 kg' },
@@ -42,15 +42,15 @@ export const HOOFED_GAME: readonly Species[] = [
     iconKey: 'red-deer',
     protected: false,
     description: {
-      sl: 'Velik, dolgonog jelen z rumenkastim zrcalom in kratkim repom. Poleti je rdečerjav, pozimi sivorjav. Samec ima grivo in razvejano rogovje, ki ga odvrže ob koncu zime; košuta je precej lažja in brez rogovja.',
-      en: 'A large, long-legged deer with a yellowish rump patch and a short tail, red-brown in summer and grey-brown in winter. The stag has a mane and branching antlers, cast at the end of winter; the hind is much lighter and has none.',
+      sl: 'Velik, dolgonog jelen z rumenkastim zrcalom in kratkim repom. Poleti je rdeče rjav, pozimi sivo rjav. Samec ima grivo in razvejano rogovje, ki ga odvrže ob koncu zime; košuta je precej lažja in brez rogovja.',
+      en: 'A large, long-legged deer with a yellowish rump patch and a short tail, red-brown in summer and grey-brown in winter. The stag has a mane and branching antlers, cast at the end of winter; the hind is much smaller and has none.',
     },
     size: {
       sl: 'Plečna višina 105–150 cm; jelen 130–250 kg, košuta 70–130 kg',
       en: '105–150 cm at the shoulder; stag 130–250 kg, hind 70–130 kg',
     },
     habitat: {
-      sl: 'Obsežni gozdovi z jasami, zlasti Kočevska, Notranjska, Karavanke, Pohorje in Prekmurje',
+      sl: 'Obsežni gozdovi z jasami, zlasti na Kočevskem, Notranjskem, v Karavankah, na Pohorju in v Prekmurju',
       en: 'Large forests with clearings, above all in Kočevska, Notranjska, the Karavanke, Pohorje and Prekmurje',
     },
     matingSeason: {
@@ -115,7 +115,7 @@ export const HOOFED_GAME: readonly Species[] = [
     iconKey: 'chamois',
     protected: false,
     description: {
-      sl: 'Ima svetlo glavo s temno progo od gobca čez oko do uhlja. Oba spola nosita tanke črne roglje, na vrhu zakrivljene nazaj. Poleti je rumenorjav, pozimi skoraj črn.',
+      sl: 'Ima svetlo glavo s temno progo od gobca čez oko do uhlja. Oba spola nosita tanke črne roglje, na vrhu zakrivljene nazaj. Poleti je rumeno rjav, pozimi skoraj črn.',
       en: 'The pale face has a dark stripe from the muzzle through the eye to the ear. Both sexes carry thin black horns hooked backwards at the tip. The coat is tawny in summer and almost black in winter.',
     },
     size: { sl: 'Plečna višina 70–85 cm, teža 25–45 kg', en: '70–85 cm at the shoulder, 25–45 kg' },
@@ -138,7 +138,7 @@ export const HOOFED_GAME: readonly Species[] = [
     iconKey: 'alpine-ibex',
     protected: false,
     description: {
-      sl: 'Čokata sivorjava divja koza brez obrazne proge. Kozel ima kratko brado in do meter dolge, grebenaste, sabljasto ukrivljene rogove; pri kozi so precej krajši in tanjši.',
+      sl: 'Čokata sivo rjava divja koza brez obrazne proge. Kozel ima kratko brado in do meter dolge, grebenaste, sabljasto ukrivljene rogove; pri kozi so precej krajši in tanjši.',
       en: 'A stocky grey-brown wild goat with no face stripe. The male has a short beard and ridged, sabre-shaped horns up to a metre long; the female’s are far shorter and thinner.',
     },
     size: {
@@ -161,7 +161,7 @@ export const HOOFED_GAME: readonly Species[] = [
     iconKey: 'wild-boar',
     protected: false,
     description: {
-      sl: 'Ima klinasto glavo z dolgim rilcem, visoka pleča, temne ščetine in tanek rep s čopom. Merjascu iz gobca štrlijo čekani. Mladiči so sprva progasti, nato rdečerjavi.',
+      sl: 'Ima klinasto glavo z dolgim rilcem, visoka pleča, temne ščetine in tanek rep s čopom. Merjascu iz gobca štrlijo čekani. Mladiči so sprva progasti, nato rdeče rjavi.',
       en: 'A wedge-shaped head with a long snout, high shoulders, dark bristles and a thin, tufted tail. The adult male shows tusks. Piglets are striped at first, then red-brown.',
     },
     size: {
@@ -173,7 +173,7 @@ export const HOOFED_GAME: readonly Species[] = [
       en: 'Broadleaf and mixed forest with thickets; fields and meadows at night',
     },
     matingSeason: {
-      sl: 'Buk traja večinoma od novembra do januarja',
+      sl: 'Bukanje traja večinoma od novembra do januarja',
       en: 'Mainly November to January',
     },
     aliases: ['divja svinja', 'črna divjad'],

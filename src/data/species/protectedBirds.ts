@@ -33,7 +33,7 @@ export const PROTECTED_BIRDS: readonly Species[] = [
     iconKey: 'black-grouse',
     protected: true,
     description: {
-      sl: 'Petelin je modročrn, z rdečima rožama nad očmi, belim podrepjem in lirastim repom. Rjavo progasto kokoš ločimo od fazanke po kratkem, rahlo izrezanem repu in operjenih nogah.',
+      sl: 'Petelin je modro črn, z rdečima rožama nad očmi, belim podrepjem in lirastim repom. Rjavo progasto kokoš ločimo od fazanke po kratkem, rahlo izrezanem repu in operjenih nogah.',
       en: 'The cock is blue-black, with red combs, a white undertail and a lyre-shaped tail. The barred brown hen differs from a hen pheasant by her short, slightly notched tail and feathered legs.',
     },
     size: { sl: 'Dolžina 40–58 cm, teža 0,8–1,4 kg', en: '40–58 cm long, 0.8–1.4 kg' },
@@ -56,7 +56,7 @@ export const PROTECTED_BIRDS: readonly Species[] = [
     iconKey: 'hazel-grouse',
     protected: true,
     description: {
-      sl: 'Majhna sivorjava gozdna kura s kratkim čopkom; samec ima črno, belo obrobljeno grlo. V letu pokaže siv rep s črnim pasom, medtem ko je rep poljske jerebice rjast.',
+      sl: 'Majhna sivo rjava gozdna kura s kratkim čopkom; samec ima črno grlo z belim robom. V letu pokaže siv rep s črnim pasom, medtem ko je rep poljske jerebice rjast.',
       en: 'A small grey-brown grouse with a short crest; the male has a black throat edged with white. In flight it shows a grey tail with a black band, where the grey partridge’s is rusty.',
     },
     size: { sl: 'Dolžina 34–39 cm, teža 320–450 g', en: '34–39 cm long, 320–450 g' },
@@ -120,7 +120,7 @@ export const PROTECTED_BIRDS: readonly Species[] = [
     iconKey: 'jackdaw',
     protected: true,
     description: {
-      sl: 'Velika je kot golob in temna, s srebrnosivim tilnikom, kratkim kljunom in svetlim očesom. Pogosto se hrani v jatah skupaj z večjimi sivimi vranami.',
+      sl: 'Velika je kot golob in temna, s srebrno sivim tilnikom, kratkim kljunom in svetlim očesom. Pogosto se hrani v jatah skupaj z večjimi sivimi vranami.',
       en: 'Pigeon-sized and dark, with a silver-grey nape, a short bill and a pale eye. It often feeds in flocks together with the larger hooded crows.',
     },
     size: { sl: 'Dolžina 30–34 cm, teža 180–270 g', en: '30–34 cm long, 180–270 g' },

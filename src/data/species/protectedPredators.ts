@@ -11,7 +11,7 @@ export const PROTECTED_PREDATORS: readonly Species[] = [
     protected: true,
     description: {
       sl: 'Naša največja zver. Ima široko glavo z okroglimi uhlji in plečno grbo, repa pa ni videti. V slabi svetlobi je mlad medved lahko podoben divjemu prašiču, ki ima dolg rilec in viden rep.',
-      en: 'Our largest predator, with a broad head, round ears, a shoulder hump and no visible tail. In poor light a young bear can resemble a wild boar, which has a long snout and a visible tail.',
+      en: 'Our largest carnivore, with a broad head, round ears, a shoulder hump and no visible tail. In poor light a young bear can resemble a wild boar, which has a long snout and a visible tail.',
     },
     size: {
       sl: 'Dolžina 150–220 cm; samec 120–300 kg, samica 80–160 kg',
@@ -138,7 +138,7 @@ export const PROTECTED_PREDATORS: readonly Species[] = [
     protected: true,
     description: {
       sl: 'Najmanjša zver: zelo vitka, zgoraj rjava in spodaj bela. Kratek rep nima črne konice. Giblje se sunkovito in se pogosto postavi na zadnje noge.',
-      en: 'The smallest predator: very slender, brown above and white below. The short tail has no black tip. It moves in quick bursts and often stands on its hind legs.',
+      en: 'The smallest carnivore: very slender, brown above and white below. The short tail has no black tip. It moves in quick bursts and often stands on its hind legs.',
     },
     size: { sl: 'Trup 15–25 cm, teža 30–150 g', en: 'Body 15–25 cm, 30–150 g' },
     habitat: {

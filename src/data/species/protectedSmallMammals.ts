@@ -32,7 +32,7 @@ export const PROTECTED_SMALL_MAMMALS: readonly Species[] = [
     iconKey: 'red-squirrel',
     protected: true,
     description: {
-      sl: 'Rdečerjava do skoraj črna, z belim trebuhom in dolgim, košatim repom; pozimi ima na uhljih čopke. V nasprotju s polhom je dejavna podnevi.',
+      sl: 'Rdeče rjava do skoraj črna, z belim trebuhom in dolgim, košatim repom; pozimi ima na uhljih čopke. V nasprotju s polhom je dejavna podnevi.',
       en: 'Red-brown to almost black, with a white belly, a long bushy tail and, in winter, ear tufts. Unlike the dormouse, it is active by day.',
     },
     size: {
@@ -54,7 +54,7 @@ export const PROTECTED_SMALL_MAMMALS: readonly Species[] = [
     iconKey: 'mountain-hare',
     protected: true,
     description: {
-      sl: 'Manjši in bolj zaobljen od poljskega zajca, s krajšimi uhlji in repom brez črnine. Poleti je sivorjav, pozimi bel, le konice uhljev ostanejo črne.',
+      sl: 'Manjši in bolj zaobljen od poljskega zajca, s krajšimi uhlji in repom brez črnine. Poleti je sivo rjav, pozimi bel, le konice uhljev ostanejo črne.',
       en: 'Smaller and rounder than the brown hare, with shorter ears and no black on the tail. It is grey-brown in summer and white in winter, when only the ear tips stay black.',
     },
     size: { sl: 'Dolžina 45–60 cm, teža 2–3,5 kg', en: '45–60 cm long, 2–3.5 kg' },

@@ -10,7 +10,7 @@ export const SMALL_GAME: readonly Species[] = [
     iconKey: 'brown-hare',
     protected: false,
     description: {
-      sl: 'Vse leto je rumenorjav, z belim trebuhom in dolgimi zadnjimi nogami. Uhlji so daljši od glave in imajo črne konice. Rep je zgoraj črn, spodaj bel.',
+      sl: 'Vse leto je rumeno rjav, z belim trebuhom in dolgimi zadnjimi nogami. Uhlji so daljši od glave in imajo črne konice. Rep je zgoraj črn, spodaj bel.',
       en: 'Yellow-brown all year, with a white belly and long hind legs. The ears are longer than the head and tipped with black. The tail is black above and white below.',
     },
     size: { sl: 'Dolžina 50–70 cm, teža 3–5 kg', en: '50–70 cm long, 3–5 kg' },
@@ -53,7 +53,7 @@ export const SMALL_GAME: readonly Species[] = [
     iconKey: 'alpine-marmot',
     protected: false,
     description: {
-      sl: 'Čokat sivorjav glodavec s kratkimi nogami, drobnimi uhlji in črno konico repa. Dejaven je podnevi, pogosto sedi pokonci in na nevarnost opozori z ostrim žvižgom.',
+      sl: 'Čokat sivo rjav glodavec s kratkimi nogami, drobnimi uhlji in črno konico repa. Dejaven je podnevi, pogosto sedi pokonci in na nevarnost opozori z ostrim žvižgom.',
       en: 'A stout grey-brown rodent with short legs, tiny ears and a black-tipped tail. It is active by day, often sits upright and warns of danger with a sharp whistle.',
     },
     size: {
@@ -109,7 +109,7 @@ export const SMALL_GAME: readonly Species[] = [
       en: 'Body 40–60 cm, tail 30–45 cm, 4–9 kg',
     },
     habitat: {
-      sl: 'Tujerodna vrsta; reke in kanali, zlasti na Ljubljanskem barju in Obali',
+      sl: 'Tujerodna vrsta; reke in kanali, zlasti na Ljubljanskem barju in na Obali',
       en: 'Non-native; rivers and canals, above all on the Ljubljana Marsh and the coast',
     },
     matingSeason: { sl: 'Vse leto', en: 'All year' },

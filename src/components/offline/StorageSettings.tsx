@@ -1,4 +1,12 @@
-// PENDING(tiles)
-export function StorageSettings(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { AreaSection } from './AreaSection';
+import { CacheSection } from './CacheSection';
+
+export function StorageSettings(): ReactElement {
+  return (
+    <>
+      <AreaSection />
+      <CacheSection />
+    </>
+  );
 }

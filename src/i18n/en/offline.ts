@@ -1,1 +1,70 @@
-export const offline = {};
+export const offline = {
+  layers: {
+    orthophoto: {
+      title: 'Orthophoto',
+      credit: 'Geodetska uprava Republike Slovenije, orthophoto DOF025, retrieved {{year}}',
+    },
+    relief: {
+      title: 'Lidar relief',
+      credit: 'Geodetska uprava Republike Slovenije, lidar, retrieved {{year}}',
+    },
+    parcels: {
+      title: 'Land parcels',
+      credit: 'Geodetska uprava Republike Slovenije, real estate cadastre, retrieved {{year}}',
+    },
+  },
+  shortCredit: 'GURS, CC BY 4.0',
+  save: 'Save for offline',
+  saveAnotherPart: 'Save another part',
+  groundMessage: 'The orthophoto of {{name}} stays on this phone and shows without a signal.',
+  partMessage: '{{name}} is too large to save at once. You can save the part that the map shows.',
+  estimate: 'About {{size}}',
+  onlineHint: 'Use Wi-Fi if you can. If you close Zalaz, the download continues when you return.',
+  offlineHint: 'You are offline. The download starts when you have a connection.',
+  planErrors: {
+    notVisible: 'Move the map to the part of this hunting ground that you want to save.',
+    tooLarge: 'You can save up to {{maxSize}} at once. Zoom in on the map and try again.',
+    noSpace: 'The phone does not have enough free space. Free some up and try again.',
+  },
+  download: 'Download',
+  downloadVisible: 'Download visible area',
+  areaTitle: 'Offline map',
+  partName: '{{name}}, part {{partNumber}}',
+  statuses: {
+    downloading: 'Downloading · {{percent}}% · {{size}}',
+    waiting: 'Waiting for a connection · {{percent}}% · {{size}}',
+    paused: 'Paused · {{percent}}% · {{size}}',
+    interrupted: 'Map server not responding · {{percent}}% · {{size}}',
+    storageFailed: 'Free up space to continue · {{percent}}% · {{size}}',
+    complete: 'Saved {{date}} · {{size}}',
+    deleting: 'Deleting…',
+  },
+  storageFailed: 'The offline map was not updated. Check that the phone has free space.',
+  pause: 'Pause download: {{name}}',
+  resume: 'Resume download: {{name}}',
+  cancel: 'Cancel download: {{name}}',
+  delete: 'Delete offline map: {{name}}',
+  keep: 'Keep',
+  cancelDialog: {
+    title: 'Cancel the download?',
+    message: 'What has been downloaded of {{name}} will be deleted.',
+    confirm: 'Cancel download',
+  },
+  deleteDialog: {
+    title: 'Delete the offline map?',
+    message: 'The orthophoto of {{name}} will need a signal again. Your entries stay.',
+    confirm: 'Delete',
+  },
+  sectionTitle: 'Offline maps',
+  emptyTitle: 'No saved areas',
+  emptyMessage: 'Tap a hunting ground on the map, then “Save for offline”.',
+  cache: {
+    title: 'Cache',
+    size: '{{size}} in use',
+    description:
+      'Holds the orthophoto you have viewed (up to {{maxSize}}) and temporary files. Clearing it keeps your entries, photos and offline maps.',
+    clear: 'Clear cache',
+    cleared: 'Cache cleared',
+    clearFailed: 'Some files could not be deleted. Try again.',
+  },
+};

@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { usePlatform } from '../../context/PlatformContext';
+import type { MapViewport } from '../../platform/map';
+import type { TileServiceStatus } from '../../services/offline/buildTileLayers';
+import { cacheViewportTiles } from '../../services/offline/cacheViewportTiles';
+import { getOfflineServices } from '../../services/offline/offlineServices';
+import { useIsOnline } from '../common/useIsOnline';
+
+/** Lets the map load its own tiles first, and skips viewports that the user only passes through. */
+const DEBOUNCE_DELAY_MS = 500;
+
+/** Stores the orthophoto of `viewport`, which is null while the map shows no orthophoto. */
+export function useViewportCaching(viewport: MapViewport | null): TileServiceStatus {
+  const services = getOfflineServices(usePlatform());
+  const isOnline = useIsOnline();
+  const [isResponsive, setIsResponsive] = useState(true);
+
+  useEffect(() => {
+    if (!viewport || !isOnline) {
+      return undefined;
+    }
+    const controller = new AbortController();
+    const timer = setTimeout(async () => {
+      // A rejection is a failed cache write: it loses no user data, and the service did respond.
+      const hasResponse = await cacheViewportTiles(services, viewport, controller.signal).catch(
+        () => true,
+      );
+      if (!controller.signal.aborted) {
+        setIsResponsive(hasResponse);
+      }
+    }, DEBOUNCE_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
+  }, [isOnline, services, viewport]);
+
+  if (!isOnline) {
+    return 'offline';
+  }
+  return isResponsive || !viewport ? 'available' : 'unresponsive';
+}

@@ -1,7 +1,11 @@
 import simplify from 'simplify-js';
 import { getForwardIndex, joinArcs } from './buildTopology';
+import { findCrossingArcs } from './findCrossingArcs';
 import { projectToMeters } from './planarGeometry';
 import type { Position } from './sourceGround';
+
+/** Bounded, because no refinement removes a crossing that the source itself has. */
+const MAX_UNCROSSING_ROUNDS = 6;
 
 /** Douglas–Peucker: keeps both ends, and stays within `toleranceMeters` of every vertex. */
 function simplifyArc(arc: Position[], toleranceMeters: number): Position[] {
@@ -12,7 +16,10 @@ function simplifyArc(arc: Position[], toleranceMeters: number): Position[] {
   return (simplify(points, toleranceMeters, true) as typeof points).map(point => point.position);
 }
 
-/** Simplifies each arc once for both of its sides. Each of `rings` keeps at least three vertices. */
+/**
+ * Simplifies each arc once for both of its sides. An arc keeps more detail where one of `rings`
+ * would collapse or where it would cross an arc.
+ */
 export function simplifyArcs(
   arcs: Position[][],
   rings: number[][],
@@ -20,13 +27,23 @@ export function simplifyArcs(
 ): Position[][] {
   const simplifiedArcs = arcs.map(arc => simplifyArc(arc, toleranceMeters));
   const tolerances = arcs.map(() => toleranceMeters);
+
+  function refineArc(arcIndex: number): void {
+    tolerances[arcIndex] /= 3;
+    simplifiedArcs[arcIndex] = simplifyArc(arcs[arcIndex], tolerances[arcIndex]);
+  }
+
   for (const ring of rings) {
     while (joinArcs(simplifiedArcs, ring).length < 4) {
-      for (const arcIndex of ring.map(getForwardIndex)) {
-        tolerances[arcIndex] /= 2;
-        simplifiedArcs[arcIndex] = simplifyArc(arcs[arcIndex], tolerances[arcIndex]);
-      }
+      ring.map(getForwardIndex).forEach(refineArc);
     }
+  }
+  for (let roundIndex = 0; roundIndex < MAX_UNCROSSING_ROUNDS; roundIndex += 1) {
+    const crossingArcs = findCrossingArcs(simplifiedArcs);
+    if (crossingArcs.size === 0) {
+      break;
+    }
+    crossingArcs.forEach(refineArc);
   }
   return simplifiedArcs;
 }

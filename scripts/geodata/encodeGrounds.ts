@@ -1,4 +1,4 @@
-import { encode } from '@googlemaps/polyline-codec';
+import { encode } from '@mapbox/polyline';
 import polylabel from 'polylabel';
 import {
   LEVEL_TOLERANCES_METERS,
@@ -34,7 +34,7 @@ function findLabelPoint(polygons: Ring[][]): GeoPoint {
 }
 
 function encodeArc(arc: Position[]): string {
-  const path = arc.map(([lon, lat]) => [lat, lon]);
+  const path = arc.map(([lon, lat]): [number, number] => [lat, lon]);
   return encode(path, COORDINATE_PRECISION);
 }
 

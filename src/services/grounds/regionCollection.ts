@@ -1,4 +1,4 @@
-import { decode } from '@googlemaps/polyline-codec';
+import { decode } from '@mapbox/polyline';
 import Flatbush from 'flatbush';
 import type { EncodedRegion, GroundData } from '../../platform/groundData';
 import type { GeoBounds, GeoPoint } from '../../types/geo';

@@ -41,6 +41,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE INDEX entriesByList ON entries (listId, occurredAt, id)',
     'CREATE INDEX entriesByType ON entries (type, occurredAt, id)',
     'CREATE INDEX entriesByDate ON entries (occurredAt, id)',
+    'CREATE INDEX entriesByPosition ON entries (lat, lon, listId)',
     `CREATE TRIGGER requireEntryList BEFORE INSERT ON entries
       WHEN NOT EXISTS (SELECT 1 FROM lists WHERE id = NEW.listId)
       BEGIN SELECT RAISE(ABORT, 'entries.listId must refer to an existing list'); END`,

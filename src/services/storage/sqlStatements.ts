@@ -6,7 +6,7 @@ export const MAX_SQL_PARAMETERS = 999;
 /** A boolean SQL expression with the values of its placeholders. */
 export interface SqlCondition {
   sql: string;
-  parameters: readonly string[];
+  parameters: readonly (string | number)[];
 }
 
 /** The conjunction of `conditions`; true when there are none. */

@@ -1,4 +1,47 @@
-// PENDING(map)
-export default function MapScreen(): null {
-  return null;
+import type { RouteProp } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../components/common/IconButton';
+import { Screen } from '../components/common/Screen';
+import { EntryMap } from '../components/map/EntryMap';
+import { MapPanels } from '../components/map/MapPanels';
+import { useMapController } from '../hooks/map/useMapController';
+import { useMapPanel } from '../hooks/map/useMapPanel';
+import { useRequestedEntry } from '../hooks/map/useRequestedEntry';
+import type { TabParamList } from '../navigation/routes';
+
+export default function MapScreen({
+  route,
+}: {
+  route: RouteProp<TabParamList, 'Map'>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const controller = useMapController();
+  const panelState = useMapPanel(controller);
+  const { panel, openPanel, showEntry } = panelState;
+  useRequestedEntry(controller.viewport && route.params?.entryId, showEntry);
+  return (
+    <Screen
+      title={t('navigation.Map')}
+      navigationButton="menu"
+      actions={
+        <>
+          <IconButton
+            icon="ruler"
+            label={t('map.measure.label')}
+            isDisabled={panel?.kind === 'measurement'}
+            onPress={() => openPanel({ kind: 'measurement', mode: 'distance', points: [] })}
+          />
+          <IconButton
+            icon="magnify"
+            label={t('map.search.title')}
+            onPress={() => openPanel({ kind: 'search' })}
+          />
+        </>
+      }
+    >
+      <EntryMap controller={controller} panelState={panelState} />
+      <MapPanels controller={controller} panelState={panelState} />
+    </Screen>
+  );
 }

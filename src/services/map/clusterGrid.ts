@@ -1,6 +1,6 @@
 import type { MapViewport } from '../../platform/map';
 import type { GeoBounds, GeoPoint } from '../../types/geo';
-import { getDegreesPerPoint } from './mapCamera';
+import { getDegreesPerPoint, getScreenSize, MAX_FITTING_ZOOM } from './mapCamera';
 
 const CELL_SIZE_POINTS = 48;
 /** Cells are square at this latitude. A constant keeps the grid in place while the map is panned. */
@@ -30,4 +30,10 @@ export function getClusterGrid({ bounds, zoom }: MapViewport): ClusterGrid {
   const [south, north] = expandToCells(bounds.south, bounds.north, cellSize.lat);
   const [west, east] = expandToCells(bounds.west, bounds.east, cellSize.lon);
   return { bounds: { south, west, north, east }, cellSize };
+}
+
+/** True when fitting the camera to a cluster's `bounds` zooms in far enough to split the cluster. */
+export function canSplitCluster(bounds: GeoBounds, zoom: number): boolean {
+  const maxSizePoints = Math.max(...getScreenSize(bounds, MAX_FITTING_ZOOM));
+  return Math.round(zoom) < MAX_FITTING_ZOOM && maxSizePoints > CELL_SIZE_POINTS;
 }

@@ -11,6 +11,8 @@ import type { StoredValueDefinition } from '../storage/storedValue';
 
 /** The share of the map's shorter side that fitted bounds take up. */
 const FIT_RATIO = 0.75;
+/** The highest zoom level of saved tiles. */
+export const MAX_FITTING_ZOOM = 17;
 
 /** The last camera of the Map tab. The default shows all of Slovenia on a phone. */
 export const STORED_MAP_CAMERA: StoredValueDefinition<MapCamera> = {
@@ -36,7 +38,7 @@ export function getBoundsCenter({ south, west, north, east }: GeoBounds): GeoPoi
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
-function getScreenSize(bounds: GeoBounds, zoom: number): [width: number, height: number] {
+export function getScreenSize(bounds: GeoBounds, zoom: number): [width: number, height: number] {
   const scale = getDegreesPerPoint(zoom, getBoundsCenter(bounds).lat);
   return [
     Math.abs(bounds.east - bounds.west) / scale.lon,
@@ -51,4 +53,14 @@ function getScreenSize(bounds: GeoBounds, zoom: number): [width: number, height:
 export function getFittingZoom(bounds: GeoBounds, viewport: MapViewport): number {
   const availableSize = Math.min(...getScreenSize(viewport.bounds, viewport.zoom)) * FIT_RATIO;
   return Math.log2(availableSize / Math.max(...getScreenSize(bounds, 0)));
+}
+
+/** True for the default camera, allowing for the map's rounding to whole pixels. */
+export function isDefaultCamera({ center, zoom }: MapCamera): boolean {
+  const { defaultValue } = STORED_MAP_CAMERA;
+  return [
+    zoom - defaultValue.zoom,
+    center.lat - defaultValue.center.lat,
+    center.lon - defaultValue.center.lon,
+  ].every(difference => Math.abs(difference) < 0.02);
 }

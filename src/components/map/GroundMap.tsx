@@ -1,0 +1,74 @@
+import { Suspense, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePlatform } from '../../context/PlatformContext';
+import { useBoundaryPolygons } from '../../hooks/map/useBoundaryPolygons';
+import { useMapLayers } from '../../hooks/map/useMapLayers';
+import type { MapCamera, MapViewProps } from '../../platform/map';
+import { LoadingState } from '../common/LoadingState';
+import { buildOwnPosition } from './buildOwnPosition';
+import { Crosshair } from './Crosshair';
+import { MapNotices } from './MapNotices';
+import { MapOverlay, type MapOverlayProps } from './MapOverlay';
+
+type MapContent = Pick<
+  MapViewProps,
+  'markers' | 'polygons' | 'polylines' | 'onPress' | 'onLongPress'
+>;
+
+interface GroundMapProps extends MapOverlayProps, Partial<MapContent> {
+  /** The map shows a spinner while this is undefined. */
+  initialCamera: MapCamera | undefined;
+  highlightedGroundCode?: string;
+  hasCrosshair?: boolean;
+}
+
+/** A map with the boundaries, tile layers, own position, controls and notices. It fills its parent. */
+export function GroundMap({
+  initialCamera,
+  highlightedGroundCode,
+  hasCrosshair,
+  markers = [],
+  polygons = [],
+  polylines = [],
+  onPress,
+  onLongPress,
+  ...overlayProps
+}: GroundMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = usePlatform();
+  const { viewport, location, mapRef, onViewportChange } = overlayProps.controller;
+  const { layers, isLoaded } = useMapLayers();
+  const boundaries = useBoundaryPolygons(viewport, layers.showsBoundaries, highlightedGroundCode);
+  const ownPosition = buildOwnPosition(location.fix, t('map.position.marker'));
+
+  if (!initialCamera || !isLoaded) {
+    return <LoadingState />;
+  }
+  return (
+    <Suspense fallback={<LoadingState />}>
+      <MapNotices />
+      <View style={styles.map}>
+        <MapView
+          ref={mapRef}
+          label={t('map.label')}
+          initialCamera={initialCamera}
+          tileLayers={[]}
+          polygons={[...boundaries, ...polygons]}
+          polylines={polylines}
+          circles={ownPosition.circles}
+          markers={[...ownPosition.markers, ...markers]}
+          onViewportChange={onViewportChange}
+          onPress={point => onPress?.(point)}
+          onLongPress={point => onLongPress?.(point)}
+        />
+        {hasCrosshair && <Crosshair />}
+        <MapOverlay {...overlayProps} />
+      </View>
+    </Suspense>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden' },
+});

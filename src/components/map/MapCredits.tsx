@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMapLayers } from '../../hooks/map/useMapLayers';
+import { colors, radii, spacing } from '../../theme';
+import { AppText } from '../common/AppText';
+
+export function MapCredits(): ReactElement | null {
+  const { t } = useTranslation();
+  const { showsBoundaries } = useMapLayers().layers;
+  if (!showsBoundaries) {
+    return null;
+  }
+  return (
+    <AppText variant="small" color="hintText" maxFontSizeMultiplier={1} style={styles.credits}>
+      {t('map.boundaryCredit')}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  credits: {
+    paddingHorizontal: spacing.xs,
+    borderTopLeftRadius: radii.badge,
+    backgroundColor: colors.translucentBackground,
+    textAlign: 'right',
+  },
+});

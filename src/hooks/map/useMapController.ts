@@ -1,0 +1,64 @@
+import { useMemo, useRef, useState, type RefObject } from 'react';
+import type { MapHandle, MapViewport } from '../../platform/map';
+import {
+  clampZoom,
+  getBoundsCenter,
+  getFittingZoom,
+  MAX_FITTING_ZOOM,
+} from '../../services/map/mapCamera';
+import type { GeoBounds, GeoPoint } from '../../types/geo';
+import { useLocationFix, type LocationState } from '../location/useLocationFix';
+
+const POINT_ZOOM = 15;
+
+/** The commands have no effect while the controller's `viewport` is null. */
+export interface CameraCommands {
+  /** Centres `point` and zooms in to `minZoom` if the map is further out. */
+  showPoint(point: GeoPoint, minZoom?: number): void;
+  showBounds(bounds: GeoBounds): void;
+  changeZoom(zoomChange: number): void;
+}
+
+export interface MapController {
+  /** Null until the map is ready. */
+  viewport: MapViewport | null;
+  location: LocationState;
+  /** Keeps its identity. */
+  camera: CameraCommands;
+  mapRef: RefObject<MapHandle | null>;
+  onViewportChange(viewport: MapViewport): void;
+}
+
+/** The state that a screen shares with its `GroundMap`. Runs the GPS while the screen is visible. */
+export function useMapController(): MapController {
+  const mapRef = useRef<MapHandle>(null);
+  const viewportRef = useRef<MapViewport>(null);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const location = useLocationFix();
+
+  const camera = useMemo((): CameraCommands => {
+    function moveCamera(center: GeoPoint | null, getZoom: (current: MapViewport) => number): void {
+      const current = viewportRef.current;
+      if (current) {
+        const zoom = clampZoom(getZoom(current));
+        mapRef.current?.moveCamera({ center: center ?? current.center, zoom });
+      }
+    }
+    return {
+      showPoint: (point, minZoom = POINT_ZOOM) =>
+        moveCamera(point, current => Math.max(current.zoom, minZoom)),
+      showBounds: bounds =>
+        moveCamera(getBoundsCenter(bounds), current =>
+          Math.min(getFittingZoom(bounds, current), MAX_FITTING_ZOOM),
+        ),
+      changeZoom: zoomChange => moveCamera(null, current => Math.round(current.zoom) + zoomChange),
+    };
+  }, []);
+
+  function onViewportChange(nextViewport: MapViewport): void {
+    viewportRef.current = nextViewport;
+    setViewport(nextViewport);
+  }
+
+  return { viewport, location, camera, mapRef, onViewportChange };
+}

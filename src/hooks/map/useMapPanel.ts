@@ -1,0 +1,101 @@
+import { useCallback, useState } from 'react';
+import { canSplitCluster } from '../../services/map/clusterGrid';
+import type { EntryCluster } from '../../services/map/entryClusters';
+import type { Measurement } from '../../services/map/measurement';
+import type { Entry } from '../../types/entry';
+import type { GeoBounds, GeoPoint } from '../../types/geo';
+import type { HuntingGround } from '../../types/ground';
+import { useGroundIndex } from '../grounds/useGroundIndex';
+import { useBackButton } from './useBackButton';
+import type { MapController } from './useMapController';
+import { useMapLayers } from './useMapLayers';
+import { useSelectedEntry } from './useSelectedEntry';
+
+type MapPanel =
+  | { kind: 'entry'; entryId: string }
+  | { kind: 'ground'; ground: HuntingGround }
+  | { kind: 'cluster'; bounds: GeoBounds }
+  | { kind: 'search' }
+  | ({ kind: 'measurement' } & Measurement);
+
+export interface MapPanelState {
+  panel: MapPanel | null;
+  selectedEntry: Entry | null;
+  openPanel(panel: MapPanel): void;
+  closePanel(): void;
+  showEntry(entry: Entry): void;
+  showGround(ground: HuntingGround): void;
+  handleMapPress(point: GeoPoint): void;
+  handleClusterPress(cluster: EntryCluster): void;
+}
+
+/** The one panel that is open on the Map tab, and what a press does while it is open. */
+export function useMapPanel({ camera, viewport }: MapController): MapPanelState {
+  const [panel, setPanel] = useState<MapPanel | null>(null);
+  const { data: groundIndex } = useGroundIndex();
+  const { showsBoundaries } = useMapLayers().layers;
+  const selectedEntry = useSelectedEntry(panel?.kind === 'entry' ? panel.entryId : null);
+  const zoom = viewport?.zoom ?? 0;
+  const isMeasuring = panel?.kind === 'measurement';
+
+  const closePanel = useCallback(() => setPanel(null), []);
+  useBackButton(panel && closePanel);
+
+  const addMeasuredPoint = useCallback(({ lat, lon }: GeoPoint) => {
+    setPanel(current =>
+      current?.kind === 'measurement'
+        ? { ...current, points: [...current.points, { lat, lon }] }
+        : current,
+    );
+  }, []);
+
+  const showEntry = useCallback(
+    (entry: Entry) => {
+      setPanel({ kind: 'entry', entryId: entry.id });
+      camera.showPoint(entry);
+    },
+    [camera],
+  );
+
+  function showGround(ground: HuntingGround): void {
+    setPanel({ kind: 'ground', ground });
+    camera.showBounds(ground.bounds);
+  }
+
+  function handleMapPress(point: GeoPoint): void {
+    if (isMeasuring) {
+      addMeasuredPoint(point);
+      return;
+    }
+    const selectsGround = showsBoundaries && !selectedEntry;
+    const ground = selectsGround && groundIndex?.findGroundAtPoint(point);
+    setPanel(ground ? { kind: 'ground', ground } : null);
+  }
+
+  const handleClusterPress = useCallback(
+    (cluster: EntryCluster) => {
+      if (canSplitCluster(cluster, zoom)) {
+        camera.showBounds(cluster);
+      } else if (isMeasuring) {
+        addMeasuredPoint(cluster);
+      } else if (cluster.entryCount === 1) {
+        setPanel({ kind: 'entry', entryId: cluster.entryId });
+        camera.showPoint(cluster, zoom);
+      } else {
+        setPanel({ kind: 'cluster', bounds: cluster });
+      }
+    },
+    [isMeasuring, addMeasuredPoint, camera, zoom],
+  );
+
+  return {
+    panel,
+    selectedEntry,
+    openPanel: setPanel,
+    closePanel,
+    showEntry,
+    showGround,
+    handleMapPress,
+    handleClusterPress,
+  };
+}

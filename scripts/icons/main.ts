@@ -10,10 +10,23 @@ const { accent: color, screenBackground: backgroundColor } = colors;
 function buildAndroidFiles(): Record<string, string> {
   return {
     // A launcher may mask everything outside the central circle of 66 dp.
-    'drawable/ic_launcher_foreground.xml': buildVectorDrawable({ canvasSize: 108, markWidth: 50, color }),
-    'drawable/ic_notification.xml': buildVectorDrawable({ canvasSize: 24, markWidth: 24, color: '#FFFFFF' }),
+    'drawable/ic_launcher_foreground.xml': buildVectorDrawable({
+      canvasSize: 108,
+      markWidth: 50,
+      color,
+    }),
+    'drawable/ic_notification.xml': buildVectorDrawable({
+      canvasSize: 24,
+      markWidth: 24,
+      color: '#FFFFFF',
+    }),
     // Android 7 has no adaptive icons.
-    'mipmap-anydpi/ic_launcher.xml': buildVectorDrawable({ canvasSize: 48, markWidth: 32, color, backgroundColor }),
+    'mipmap-anydpi/ic_launcher.xml': buildVectorDrawable({
+      canvasSize: 48,
+      markWidth: 32,
+      color,
+      backgroundColor,
+    }),
     'values/colors.xml': `<resources>
     <color name="accent">${color}</color>
     <color name="screen_background">${backgroundColor}</color>
@@ -34,14 +47,22 @@ function buildColorSet(hexColor: string): string {
 
 function buildIosFiles(): Record<string, string | Buffer> {
   return {
-    'AppIcon.appiconset/AppIcon.png': renderPng({ canvasSize: 1024, markWidth: 740, color, backgroundColor }),
+    'AppIcon.appiconset/AppIcon.png': renderPng({
+      canvasSize: 1024,
+      markWidth: 740,
+      color,
+      backgroundColor,
+    }),
     'LaunchMark.imageset/LaunchMark@2x.png': renderPng({ canvasSize: 240, markWidth: 240, color }),
     'LaunchMark.imageset/LaunchMark@3x.png': renderPng({ canvasSize: 360, markWidth: 360, color }),
     'ScreenBackground.colorset/Contents.json': buildColorSet(backgroundColor),
   };
 }
 
-async function writeFiles(outputDirectory: string, files: Record<string, string | Buffer>): Promise<void> {
+async function writeFiles(
+  outputDirectory: string,
+  files: Record<string, string | Buffer>,
+): Promise<void> {
   for (const [relativePath, content] of Object.entries(files)) {
     const filePath = path.join(PROJECT_DIRECTORY, outputDirectory, relativePath);
     await mkdir(path.dirname(filePath), { recursive: true });

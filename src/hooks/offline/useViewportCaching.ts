@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { usePlatform } from '../../context/PlatformContext';
 import type { MapViewport } from '../../platform/map';
 import type { TileServiceStatus } from '../../services/offline/buildTileLayers';
@@ -14,25 +14,25 @@ export function useViewportCaching(viewport: MapViewport | null): TileServiceSta
   const services = getOfflineServices(usePlatform());
   const isOnline = useIsOnline();
   const [isResponsive, setIsResponsive] = useState(true);
+  const signalRef = useRef<AbortSignal>(null);
+
+  // Only unmounting aborts: tiles that the user has seen are stored even after the map has moved on.
+  useEffect(() => {
+    const controller = new AbortController();
+    signalRef.current = controller.signal;
+    return () => controller.abort();
+  }, []);
 
   useEffect(() => {
     if (!viewport || !isOnline) {
       return undefined;
     }
-    const controller = new AbortController();
+    const signal = signalRef.current!;
     const timer = setTimeout(async () => {
       // A rejection is a failed cache write: it loses no user data, and the service did respond.
-      const hasResponse = await cacheViewportTiles(services, viewport, controller.signal).catch(
-        () => true,
-      );
-      if (!controller.signal.aborted) {
-        setIsResponsive(hasResponse);
-      }
+      setIsResponsive(await cacheViewportTiles(services, viewport, signal).catch(() => true));
     }, DEBOUNCE_DELAY_MS);
-    return () => {
-      clearTimeout(timer);
-      controller.abort();
-    };
+    return () => clearTimeout(timer);
   }, [isOnline, services, viewport]);
 
   if (!isOnline) {

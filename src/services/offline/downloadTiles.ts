@@ -4,10 +4,11 @@ import type { DownloadProgress } from './offlineArea';
 import { processTiles, type FetchTile, type TileFailure } from './tileClient';
 import { getTilePath, hasFreeSpace, writeTileFile } from './tileFiles';
 import type { Tile } from './tileGrid';
+import { waitForDelay } from './waitForDelay';
 
 /** Longer than the 30 s after which the service answers a stalled request with status 504. */
 const REQUEST_TIMEOUT_MS = 40_000;
-/** The delay before each further pass over the tiles that failed. */
+/** The delays before further passes over the failed tiles. A pass with progress starts them over. */
 const RETRY_DELAYS_MS = [1_000, 4_000];
 /** The failures since the last received tile at which a pass ends. */
 const FAILURE_LIMITS: Record<TileFailure, number> = { noResponse: 4, badResponse: 40 };
@@ -20,17 +21,6 @@ interface DownloadOptions {
   /** Called whenever `progressPercent` changes. */
   onProgress(progress: DownloadProgress): Promise<void>;
   signal: AbortSignal;
-}
-
-/** Resolves early when `signal` aborts. */
-function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
-  return new Promise(resolve => {
-    const timer = setTimeout(resolve, delayMs);
-    signal.addEventListener('abort', () => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
 }
 
 /**
@@ -67,13 +57,21 @@ export async function downloadTiles(
     }
   }
 
-  /** Distinguishes tiles that the service lacks from an outage that affects every tile. */
+  /** Requests a tile that must exist, to distinguish tiles that the service lacks from an outage. */
   async function isServiceWorking(): Promise<boolean> {
-    const storedTile = tiles.find(tile => !missingTiles.has(tile));
-    return !!storedTile && typeof (await fetchTile(storedTile, requestOptions)) !== 'string';
+    for (const tile of tiles) {
+      if (!missingTiles.has(tile) || (await isTileRequired(tile))) {
+        return typeof (await fetchTile(tile, requestOptions)) !== 'string';
+      }
+    }
+    return false;
   }
 
-  /** Resolves to true when every tile that is still missing is optional and was refused. */
+  async function isTileUnavailable(tile: Tile, failure: TileFailure): Promise<boolean> {
+    return !(await isTileRequired(tile)) && (failure === 'badResponse' || isServiceWorking());
+  }
+
+  /** Resolves to true when every tile that is still missing is unavailable. */
   async function runPass(): Promise<boolean> {
     let failureCounts = { noResponse: 0, badResponse: 0 };
     let isFailureLimitReached = false;
@@ -87,7 +85,7 @@ export async function downloadTiles(
         sizeBytes += result.length;
         failureCounts = { noResponse: 0, badResponse: 0 };
         await recordCheckpoint();
-      } else if (result === 'badResponse' && !(await isTileRequired(tile))) {
+      } else if (await isTileUnavailable(tile, result)) {
         unavailableCount += 1;
       } else {
         failureCounts[result] += 1;
@@ -100,11 +98,12 @@ export async function downloadTiles(
   await processTiles(tiles, () => signal.aborted, checkStoredTile);
   await recordCheckpoint();
   let hasRequiredTiles = await runPass();
-  for (const delayMs of RETRY_DELAYS_MS) {
-    if (missingTiles.size > 0 && !signal.aborted) {
-      await waitForDelay(delayMs, signal);
-      hasRequiredTiles = await runPass();
-    }
+  let retryIndex = 0;
+  while (missingTiles.size > 0 && retryIndex < RETRY_DELAYS_MS.length && !signal.aborted) {
+    const previousMissingCount = missingTiles.size;
+    await waitForDelay(RETRY_DELAYS_MS[retryIndex], signal);
+    hasRequiredTiles = await runPass();
+    retryIndex = missingTiles.size < previousMissingCount ? 0 : retryIndex + 1;
   }
   const isComplete =
     missingTiles.size === 0 || (hasRequiredTiles && !signal.aborted && (await isServiceWorking()));

@@ -7,6 +7,8 @@ import type { StackParamList } from './routes';
 const SpeciesDetailScreen = lazy(() => import('../screens/SpeciesDetailScreen'));
 const NotificationSettingsScreen = lazy(() => import('../screens/NotificationSettingsScreen'));
 const EntryEditorScreen = lazy(() => import('../screens/EntryEditorScreen'));
+const CameraScreen = lazy(() => import('../screens/CameraScreen'));
+const MediaViewerScreen = lazy(() => import('../screens/MediaViewerScreen'));
 const EntryDetailScreen = lazy(() => import('../screens/EntryDetailScreen'));
 const ListsScreen = lazy(() => import('../screens/ListsScreen'));
 const ListDetailScreen = lazy(() => import('../screens/ListDetailScreen'));
@@ -22,7 +24,13 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Main" component={DrawerNavigator} />
       <Stack.Screen name="SpeciesDetail" component={SpeciesDetailScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-      <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+      <Stack.Screen
+        name="EntryEditor"
+        component={EntryEditorScreen}
+        getId={({ params }) => params.entryId}
+      />
+      <Stack.Screen name="Camera" component={CameraScreen} />
+      <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
       <Stack.Screen name="Lists" component={ListsScreen} />
       <Stack.Screen name="ListDetail" component={ListDetailScreen} />

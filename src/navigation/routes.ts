@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { EntryContent } from '../types/entry';
+import type { EntryPreset } from '../services/editor/loadEditorSession';
+import type { MediaItem } from '../services/media/mediaFiles';
+import type { ShareableEntry } from '../services/media/shareEntry';
 
 export type TabParamList = {
   Game: undefined;
@@ -20,12 +22,11 @@ export type StackParamList = {
   Main: NavigatorScreenParams<DrawerParamList> | undefined;
   SpeciesDetail: { speciesId: string };
   NotificationSettings: undefined;
-  /** Edits `entryId`, resumes the stored draft, or starts a new entry from `preset`. */
-  EntryEditor: {
-    entryId?: string;
-    resumeDraft?: boolean;
-    preset?: Partial<EntryContent> & { listId?: string };
-  };
+  /** Edits the entry or unsaved draft `entryId`, or starts a new entry from `preset`. */
+  EntryEditor: { entryId?: string; preset?: EntryPreset; capturedItem?: MediaItem };
+  /** Passes its result to the editor's route as `capturedItem`. */
+  Camera: { kind: MediaItem['kind']; editorRouteKey: string };
+  MediaViewer: { entry: ShareableEntry; items: MediaItem[]; initialIndex: number };
   EntryDetail: { entryId: string };
   Lists: undefined;
   ListDetail: { listId: string };

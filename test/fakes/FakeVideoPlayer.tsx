@@ -1,4 +1,6 @@
-// PENDING(editor)
-export function FakeVideoPlayer() {
-  return null;
+import { Text } from 'react-native';
+import type { VideoPlayerProps } from '../../src/platform/camera';
+
+export function FakeVideoPlayer({ uri, variant }: VideoPlayerProps) {
+  return <Text testID={`video-${variant}`}>{uri}</Text>;
 }

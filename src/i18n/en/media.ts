@@ -1,1 +1,45 @@
-export const media = {};
+export const media = {
+  photo: {
+    name: 'Photo',
+    capture: 'Take photo',
+    captureFailed: 'The photo was not taken. Check that the phone has free space and try again.',
+    open: 'Open photo {{number}}',
+    remove: 'Remove photo {{number}}',
+    removeTitle: 'Remove this photo?',
+    unreadable: 'This photo cannot be opened',
+  },
+  video: {
+    name: 'Video',
+    capture: 'Start recording',
+    captureFailed: 'The video was not recorded. Check that the phone has free space and try again.',
+    open: 'Play video {{number}}',
+    remove: 'Remove video {{number}}',
+    removeTitle: 'Remove this video?',
+    unreadable: 'This video cannot be played',
+  },
+  stopRecording: 'Stop recording',
+  flash: 'Flash',
+  remove: 'Remove',
+  removeMessage: 'There is no copy of it in your phone’s gallery.',
+  unreadableMessage: 'Its file is missing or damaged. A backup may still have it.',
+  loadFailed: 'Photos and videos could not be loaded.',
+  previous: 'Previous',
+  next: 'Next',
+  position: '{{number}} of {{itemCount}}',
+  denied: {
+    camera: 'To take photos and videos, allow Zalaz to use the camera.',
+    microphone: 'To record videos, allow Zalaz to use the microphone.',
+  },
+  unavailable: {
+    camera: 'This device has no camera, so it cannot take photos or videos.',
+    microphone: 'This device has no microphone, so it cannot record videos.',
+  },
+  cameraFailedTitle: 'The camera is not available',
+  cameraFailedMessage:
+    'Another app may be using it, or this device has none. You can save the entry without it.',
+  protectedTitle: 'Protected species',
+  protectedMessage: 'A location that is passed on can lead people to disturb or harm the animal.',
+  includeLocation: 'Include the location',
+  shareWithLocation: 'Share with location',
+  shareWithoutLocation: 'Share without location',
+};

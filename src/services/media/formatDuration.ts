@@ -1,0 +1,5 @@
+/** "0:07", "1:00" */
+export function formatDuration(durationSec: number): string {
+  const secondCount = Math.round(durationSec);
+  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
+}

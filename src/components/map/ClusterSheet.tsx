@@ -20,7 +20,7 @@ export function ClusterSheet({ bounds, onEntryPress, onClose }: ClusterSheetProp
   return (
     <Sheet title={t('map.entriesHere')} hasOwnScroll onClose={onClose}>
       <EntryList
-        filter={{ types: [], ...{ bounds, excludedListIds: hiddenListIds } }}
+        filter={{ bounds, excludedListIds: hiddenListIds }}
         onEntryPress={onEntryPress}
         emptyState={<EmptyState icon="map-marker-off-outline" title={t('map.search.noMatch')} />}
       />

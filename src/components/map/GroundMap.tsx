@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../context/PlatformContext';
 import { useBoundaryPolygons } from '../../hooks/map/useBoundaryPolygons';
 import { useMapLayers } from '../../hooks/map/useMapLayers';
+import { useTileLayers } from '../../hooks/offline/useTileLayers';
 import type { MapCamera, MapViewProps } from '../../platform/map';
 import { LoadingState } from '../common/LoadingState';
 import { buildOwnPosition } from './buildOwnPosition';
@@ -39,7 +40,8 @@ export function GroundMap({
   const { MapView } = usePlatform();
   const { viewport, location, mapRef, onViewportChange } = overlayProps.controller;
   const { layers, isLoaded } = useMapLayers();
-  const boundaries = useBoundaryPolygons(viewport, layers.showsBoundaries, highlightedGroundCode);
+  const boundaries = useBoundaryPolygons(viewport, layers, highlightedGroundCode);
+  const tileLayers = useTileLayers(layers.tileLayerIds, viewport);
   const ownPosition = buildOwnPosition(location.fix, t('map.position.marker'));
 
   if (!initialCamera || !isLoaded) {
@@ -53,7 +55,7 @@ export function GroundMap({
           ref={mapRef}
           label={t('map.label')}
           initialCamera={initialCamera}
-          tileLayers={[]}
+          tileLayers={tileLayers}
           polygons={[...boundaries, ...polygons]}
           polylines={polylines}
           circles={ownPosition.circles}

@@ -7,13 +7,17 @@ import { AppText } from '../common/AppText';
 
 export function MapCredits(): ReactElement | null {
   const { t } = useTranslation();
-  const { showsBoundaries } = useMapLayers().layers;
-  if (!showsBoundaries) {
+  const { showsBoundaries, tileLayerIds } = useMapLayers().layers;
+  const creditLines = [
+    tileLayerIds.length > 0 && t('offline.shortCredit'),
+    showsBoundaries && t('map.boundaryCredit'),
+  ].filter(Boolean);
+  if (creditLines.length === 0) {
     return null;
   }
   return (
     <AppText variant="small" color="hintText" maxFontSizeMultiplier={1} style={styles.credits}>
-      {t('map.boundaryCredit')}
+      {creditLines.join('\n')}
     </AppText>
   );
 }

@@ -72,7 +72,9 @@ export function MapOverlay({
         <MapCredits />
       </View>
       {isLayerSheetOpen && (
-        <LayerSheet onClose={() => setIsLayerSheetOpen(false)}>{layerSections}</LayerSheet>
+        <LayerSheet viewport={controller.viewport} onClose={() => setIsLayerSheetOpen(false)}>
+          {layerSections}
+        </LayerSheet>
       )}
     </View>
   );

@@ -26,7 +26,9 @@ export function MapPanels({ controller, panelState }: MapPanelsProps): ReactElem
           onClose={closePanel}
         />
       )}
-      {panel?.kind === 'ground' && <GroundPanel ground={panel.ground} onClose={closePanel} />}
+      {panel?.kind === 'ground' && (
+        <GroundPanel ground={panel.ground} viewport={controller.viewport} onClose={closePanel} />
+      )}
       {panel?.kind === 'measurement' && (
         <MeasurementPanel
           measurement={panel}

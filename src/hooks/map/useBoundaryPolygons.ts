@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { MapPolygon, MapViewport } from '../../platform/map';
+import type { MapLayers } from '../../services/map/mapLayers';
 import { mapShapeStyles } from '../../theme/mapStyles';
 import type { BoundaryShape } from '../../types/ground';
 import { useGroundShapes } from '../grounds/useGroundShapes';
@@ -15,13 +16,14 @@ function getPolygons(shape: BoundaryShape): MapPolygon[] {
   return polygons;
 }
 
-/** The highlighted ground is drawn even without `showsBoundaries`. */
+/** The highlighted ground is drawn even without `showsBoundaries`, and does not tint tile layers. */
 export function useBoundaryPolygons(
   viewport: MapViewport | null,
-  showsBoundaries: boolean,
+  { showsBoundaries, tileLayerIds }: MapLayers,
   highlightedGroundCode: string | undefined,
 ): MapPolygon[] {
   const shapes = useGroundShapes(showsBoundaries || highlightedGroundCode ? viewport : null);
+  const hasTiles = tileLayerIds.length > 0;
   return useMemo(
     () =>
       shapes.flatMap(shape => {
@@ -29,12 +31,13 @@ export function useBoundaryPolygons(
           return shape.polygons.map(polygon => ({
             ...polygon,
             ...mapShapeStyles.highlightedGround,
+            ...(hasTiles && { fillColor: mapShapeStyles.boundary.fillColor }),
             id: `highlighted:${polygon.id}`,
             isRaised: true,
           }));
         }
         return showsBoundaries ? getPolygons(shape) : [];
       }),
-    [shapes, showsBoundaries, highlightedGroundCode],
+    [shapes, showsBoundaries, hasTiles, highlightedGroundCode],
   );
 }

@@ -1,4 +1,9 @@
-import { STORED_MAP_LAYERS, type MapLayers } from '../../services/map/mapLayers';
+import type { TileLayerId } from '../../data/tileLayers';
+import {
+  getNextTileLayerIds,
+  STORED_MAP_LAYERS,
+  type MapLayers,
+} from '../../services/map/mapLayers';
 import { useStoredValue } from '../common/useStoredValue';
 
 interface MapLayersState {
@@ -6,6 +11,7 @@ interface MapLayersState {
   /** False while `layers` is only the default that precedes the first read. */
   isLoaded: boolean;
   updateLayers(getChanges: (layers: MapLayers) => Partial<MapLayers>): void;
+  setTileLayer(layerId: TileLayerId, isEnabled: boolean): void;
 }
 
 export function useMapLayers(): MapLayersState {
@@ -14,5 +20,10 @@ export function useMapLayers(): MapLayersState {
     layers: value ?? STORED_MAP_LAYERS.defaultValue,
     isLoaded: value !== undefined || isError,
     updateLayers: getChanges => void updateValue(layers => ({ ...layers, ...getChanges(layers) })),
+    setTileLayer: (layerId, isEnabled) =>
+      void updateValue(layers => ({
+        ...layers,
+        tileLayerIds: getNextTileLayerIds(layers.tileLayerIds, layerId, isEnabled),
+      })),
   };
 }

@@ -39,6 +39,7 @@ export const map = {
   layers: {
     title: 'Layers',
     boundaries: 'Hunting-ground boundaries',
+    zoomHint: 'Zoom in to see this layer.',
     markers: 'My markers',
     noLists: 'Press and hold the map to add your first marker.',
   },

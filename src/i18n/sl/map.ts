@@ -41,6 +41,7 @@ export const map = {
   layers: {
     title: 'Sloji',
     boundaries: 'Meje lovišč',
+    zoomHint: 'Za prikaz sloja približajte zemljevid.',
     markers: 'Moje oznake',
     noLists: 'Prvo oznako dodate z dolgim pritiskom na zemljevid.',
   },

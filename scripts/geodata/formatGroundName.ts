@@ -1,11 +1,11 @@
 /** Prepositions, and the common nouns that Slovenian place names do not capitalize. */
 const LOWER_CASE_WORDS = new Set([
   ...['in', 'na', 'nad', 'niže', 'ob', 'pod', 'pri', 'v', 'za'],
-  ...['goricah', 'gozd', 'hrib', 'jama', 'krajina', 'mesto', 'polje', 'stena', 'trg', 'vas'],
+  ...['goricah', 'gozd', 'hrib', 'jama', 'krajina', 'mesto', 'stena', 'trg', 'vas'],
 ]);
 
-/** Mountains. Settlements with the same nouns capitalize them: Kranjska Gora, Sinji Vrh. */
-const MOUNTAIN_NAMES = /(?<=(?:Šmarna|Križna|Mala) )Gora|(?<=Ljubljanski )Vrh/;
+/** Lower case in these landforms, unlike in settlements: Kranjska Gora, Sinji Vrh, Babno Polje. */
+const LANDFORM_NOUNS = /(?<=(?:Šmarna|Križna|Mala) )Gora|(?<=Ljubljanski )Vrh|(?<=Sorško )Polje/;
 
 /** Lovišče s posebnim namenom, lovska družina. */
 const ACRONYMS = new Set(['lpn', 'ld']);
@@ -25,5 +25,5 @@ export function formatGroundName(sourceName: string): string {
         ? word
         : word[0].toUpperCase() + word.slice(1);
     })
-    .replace(MOUNTAIN_NAMES, noun => noun.toLowerCase());
+    .replace(LANDFORM_NOUNS, noun => noun.toLowerCase());
 }

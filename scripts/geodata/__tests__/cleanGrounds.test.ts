@@ -19,7 +19,8 @@ test.each([
   ['LENART V SLOVENSKIH GORICAH', 'Lenart v Slovenskih goricah'],
   ['KRANJSKA GORA', 'Kranjska Gora'],
   ['ŠMARNA GORA', 'Šmarna gora'],
-  ['GOZD-POLJE', 'Gozd-Polje'],
+  ['BABNO POLJE', 'Babno Polje'],
+  ['GOZD-HRIB', 'Gozd-Hrib'],
 ])('formats %s as %s', (sourceName, expectedName) => {
   expect(formatGroundName(sourceName)).toBe(expectedName);
 });

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-/** Runs the launcher of `npm run dev` on free ports. */
+/** Runs the launcher of `npm run dev` on free ports, with no database unless `environment` has one. */
 export async function launchDevServers(
   launcherArguments: string[] = [],
   environment: Record<string, string> = {},
@@ -16,6 +16,7 @@ export async function launchDevServers(
       env: {
         ...process.env,
         NODE_ENV: undefined,
+        DATABASE_URL: undefined,
         DEV_PORT: '0',
         PORT: '0',
         ...environment,

@@ -5,7 +5,6 @@ import { editor } from './editor';
 import { entries } from './entries';
 import { exchange } from './exchange';
 import { game } from './game';
-import { grounds } from './grounds';
 import { group } from './group';
 import { lists } from './lists';
 import { location } from './location';
@@ -32,7 +31,6 @@ export const en = {
   entries,
   exchange,
   game,
-  grounds,
   group,
   lists,
   location,

@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+
+export function setOperatingSystem(name: 'android' | 'ios') {
+  jest.replaceProperty(Platform, 'OS', name);
+}

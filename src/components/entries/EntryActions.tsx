@@ -7,6 +7,7 @@ import { useEntryDeletion } from '../../hooks/entries/useEntryDeletion';
 import type { Entry } from '../../types/entry';
 import { ActionTile } from '../common/ActionTile';
 import { Row } from '../common/Row';
+import { ShareEntryTile } from '../media/ShareEntryTile';
 
 interface EntryActionsProps {
   entry: Entry;
@@ -34,6 +35,7 @@ export function EntryActions({ entry, onDeleted }: EntryActionsProps): ReactElem
         label={t('common.edit')}
         onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
       />
+      <ShareEntryTile entry={entry} />
       <ActionTile icon="navigation-variant" label={t('entries.navigate')} onPress={openMapsApp} />
       <ActionTile
         icon="trash-can-outline"

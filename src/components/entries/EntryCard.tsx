@@ -30,14 +30,12 @@ export function EntryCard({ entry, onPress }: EntryCardProps): ReactElement {
           <AppText variant="caption" color="secondaryText">
             {formatEntrySummary(entry, formatContext)}
           </AppText>
-          <Row isWrapping style={styles.footer}>
-            <AppText variant="caption" color="headingText" isTabular style={styles.footerText}>
-              {formatEntryTime(entry, formatContext.formatters)}
-            </AppText>
-            <AppText variant="caption" color="hintText" isTabular style={styles.footerText}>
-              {coordinateText.replace('https://www.', '')}
-            </AppText>
-          </Row>
+          <AppText variant="caption" color="headingText" isTabular>
+            {formatEntryTime(entry, formatContext.formatters)}
+          </AppText>
+          <AppText variant="caption" color="hintText" isTabular>
+            {coordinateText.replace('https://www.', '')}
+          </AppText>
         </View>
       </Row>
     </Card>
@@ -46,6 +44,4 @@ export function EntryCard({ entry, onPress }: EntryCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
-  footer: { justifyContent: 'space-between', rowGap: 0 },
-  footerText: { flexShrink: 1 },
 });

@@ -26,7 +26,7 @@ export function EntryDetails({ entry }: { entry: Entry }): ReactElement {
   return (
     <View style={styles.details}>
       <View>
-        <Row isWrapping style={styles.heading}>
+        <Row isWrapping gap="xs" style={styles.heading}>
           <AppText variant="label" isTabular style={styles.headingText}>
             {formatEntryTime(entry, formatters)}
           </AppText>
@@ -46,6 +46,6 @@ export function EntryDetails({ entry }: { entry: Entry }): ReactElement {
 
 const styles = StyleSheet.create({
   details: { gap: spacing.sm },
-  heading: { justifyContent: 'space-between', rowGap: 2 },
+  heading: { justifyContent: 'space-between' },
   headingText: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLists } from '../../hooks/lists/useLists';
-import { joinTextParts } from '../../services/entries/formatEntry';
+import { formatEntryType, joinTextParts } from '../../services/entries/formatEntry';
 import type { Entry } from '../../types/entry';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
@@ -19,7 +19,7 @@ export function EntryHeading({ entry }: { entry: Entry }): ReactElement {
           {entry.title}
         </AppText>
         <AppText variant="caption" color="hintText">
-          {joinTextParts([t(`entries.types.${entry.type}`), list?.name])}
+          {joinTextParts([formatEntryType(entry, t), list?.name])}
         </AppText>
       </View>
     </Row>

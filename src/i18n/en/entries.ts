@@ -20,7 +20,6 @@ export const entries = {
   },
   eventKinds: { roadkill: 'Roadkill', foundDead: 'Found dead', other: 'Other' },
   facts: {
-    kind: 'Kind',
     species: 'Species',
     animalClass: 'Sex and age',
     animalCount: 'Count',

@@ -20,7 +20,6 @@ export const entries = {
   },
   eventKinds: { roadkill: 'Povoz', foundDead: 'Pogin', other: 'Drugo' },
   facts: {
-    kind: 'Tip',
     species: 'Vrsta',
     animalClass: 'Spol in starost',
     animalCount: 'Število',

@@ -46,19 +46,21 @@ function formatAnimalClass(
       ]);
 }
 
-function formatKind({ facilityKind, eventKind }: EntryContent, t: TFunction): string | undefined {
-  return facilityKind
-    ? t(`entries.facilityKinds.${facilityKind}`)
-    : eventKind && t(`entries.eventKinds.${eventKind}`);
+/** "Harvest", "Facility · Hide" */
+export function formatEntryType(
+  { type, facilityKind, eventKind }: EntryContent,
+  t: TFunction,
+): string {
+  return joinTextParts([
+    t(`entries.types.${type}`),
+    facilityKind && t(`entries.facilityKinds.${facilityKind}`),
+    eventKind && eventKind !== 'other' && t(`entries.eventKinds.${eventKind}`),
+  ]);
 }
 
-/** "Harvest · Red deer", "Facility · Hide" */
+/** "Harvest · Red deer", "Event · Roadkill · Badger" */
 export function formatEntrySummary(entry: EntryContent, context: EntryFormatContext): string {
-  return joinTextParts([
-    context.t(`entries.types.${entry.type}`),
-    entry.eventKind !== 'other' && formatKind(entry, context.t),
-    formatSpeciesName(entry, context),
-  ]);
+  return joinTextParts([formatEntryType(entry, context.t), formatSpeciesName(entry, context)]);
 }
 
 /** "7 Jan 2027, 08:00", or "7 Jan 2027, 08:00 – 13:00" for an entry with an end. */
@@ -79,7 +81,6 @@ export function getEntryFacts(entry: EntryContent, context: EntryFormatContext):
   const { formatNumber } = context.formatters;
   const { animalCount, weightKg, areaSquareMeters } = entry;
   const factValues = [
-    ['kind', formatKind(entry, t)],
     ['species', formatSpeciesName(entry, context)],
     ['animalClass', formatAnimalClass(entry, context)],
     ['animalCount', animalCount && formatNumber(animalCount)],

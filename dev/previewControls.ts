@@ -1,6 +1,8 @@
 import { migrateDatabase } from '../src/services/storage/migrateDatabase';
 import { clearBrowserStorage } from './adapters/browserStorage';
 import type { BrowserPlatform } from './adapters/createBrowserPlatform';
+import { showSystemMessage } from './adapters/showSystemMessage';
+import { addSampleMembers } from './samples/addSampleMembers';
 
 /** What the workbench panel and the end-to-end tests can do to the app's frame. */
 export interface PreviewControls {
@@ -10,6 +12,8 @@ export interface PreviewControls {
   insertSampleLists(generatedEntryCount: number): Promise<void>;
   /** The app shows the result after a reload. */
   clearStorage(): Promise<void>;
+  /** Adds other members' points to the joined group. A failure is displayed over the app. */
+  addSampleMembers(): Promise<void>;
   reloadApp(): void;
 }
 
@@ -37,6 +41,8 @@ export function createPreviewControls(platform: BrowserPlatform): PreviewControl
       await migrateDatabase(platform.database);
       await insertSampleLists(platform.database, platform.clock.now(), generatedEntryCount);
     },
+    addSampleMembers: () =>
+      addSampleMembers(platform).catch((error: Error) => showSystemMessage(error.message)),
     clearStorage: clearBrowserStorage,
     reloadApp: () => location.reload(),
   };

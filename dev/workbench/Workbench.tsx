@@ -49,6 +49,7 @@ export function Workbench(): ReactElement {
               <button onClick={() => controls.insertSampleLists(10_000).then(controls.reloadApp)}>
                 Load 10,000 sample entries
               </button>
+              <button onClick={controls.addSampleMembers}>Add sample group members</button>
               <button onClick={() => controls.clearStorage().then(() => location.reload())}>
                 Reset to a fresh install
               </button>

@@ -1,0 +1,118 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGroupCamera } from '../../hooks/group/useGroupCamera';
+import { useGroupPoints } from '../../hooks/group/useGroupPoints';
+import { useShareDraft } from '../../hooks/group/useShareDraft';
+import { useBackButton } from '../../hooks/map/useBackButton';
+import { useMapController } from '../../hooks/map/useMapController';
+import type { GroupMember } from '../../services/group/groupMembers';
+import type { GroupSession } from '../../services/group/groupRecord';
+import { Button } from '../common/Button';
+import { Screen } from '../common/Screen';
+import { GroundMap } from '../map/GroundMap';
+import { buildMemberMarkers } from './buildMemberMarkers';
+import { FacilityPicker } from './FacilityPicker';
+import { GroupFooter } from './GroupFooter';
+import { GroupStatusBar } from './GroupStatusBar';
+import { LeaveDialog } from './LeaveDialog';
+import { MemberPanel } from './MemberPanel';
+import { SafetyNotice } from './SafetyNotice';
+import { SharePointSheet } from './SharePointSheet';
+
+interface JoinedGroupProps {
+  session: GroupSession;
+  invitedCode: string | undefined;
+  onInviteHandled(): void;
+}
+
+export function JoinedGroup({
+  session,
+  invitedCode,
+  onInviteHandled,
+}: JoinedGroupProps): ReactElement {
+  const { t } = useTranslation();
+  const controller = useMapController();
+  const points = useGroupPoints();
+  const draft = useShareDraft();
+  const isPickingPoint = draft.step === 'mapPicker';
+  const { initialCamera, showAllPoints } = useGroupCamera(
+    controller,
+    points.members,
+    isPickingPoint,
+  );
+  const [selectedPointId, setSelectedPointId] = useState<string>();
+  const [isLeaving, setIsLeaving] = useState(false);
+  const markers = useMemo(
+    () =>
+      buildMemberMarkers(points, t, ({ point }) => setSelectedPointId(point.id), selectedPointId),
+    [points, t, selectedPointId],
+  );
+  useBackButton(isPickingPoint ? () => draft.openStep('form') : null);
+
+  function showMember({ point }: GroupMember): void {
+    setSelectedPointId(point.id);
+    controller.camera.showPoint({ lat: point.lat, lon: point.lon });
+  }
+
+  function renderModal(): ReactElement | false {
+    if (invitedCode && invitedCode !== session.code) {
+      return (
+        <LeaveDialog code={session.code} invitedCode={invitedCode} onClose={onInviteHandled} />
+      );
+    }
+    if (isLeaving) {
+      return <LeaveDialog code={session.code} onClose={() => setIsLeaving(false)} />;
+    }
+    if (draft.step === 'facilityPicker') {
+      return (
+        <FacilityPicker
+          onSelect={entry =>
+            draft.selectTarget({ kind: 'facility', position: entry, title: entry.title })
+          }
+          onClose={() => draft.openStep('form')}
+        />
+      );
+    }
+    return draft.step === 'form' && <SharePointSheet draft={draft} fix={controller.location.fix} />;
+  }
+
+  return (
+    <Screen
+      title={t('navigation.Group')}
+      actions={
+        <Button variant="text" label={t('group.leave.label')} onPress={() => setIsLeaving(true)} />
+      }
+      footer={
+        <GroupFooter
+          draft={draft}
+          mapCenter={controller.viewport?.center}
+          mayHavePoint={session.mayHavePoint}
+        />
+      }
+    >
+      <GroupStatusBar points={points} />
+      <GroundMap
+        controller={controller}
+        initialCamera={initialCamera}
+        markers={markers}
+        hasCrosshair={isPickingPoint}
+        onPress={point =>
+          isPickingPoint ? controller.camera.showPoint(point) : setSelectedPointId(undefined)
+        }
+        onLongPress={position => draft.selectTarget({ kind: 'map', position })}
+      />
+      <SafetyNotice />
+      {!isPickingPoint && (
+        <MemberPanel
+          code={session.code}
+          points={points}
+          fix={controller.location.fix}
+          selectedPointId={selectedPointId}
+          onMemberPress={showMember}
+          onShowAll={showAllPoints}
+        />
+      )}
+      {renderModal()}
+    </Screen>
+  );
+}

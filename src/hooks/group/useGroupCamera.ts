@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { MapCamera } from '../../platform/map';
+import type { GroupMember } from '../../services/group/groupMembers';
+import { STORED_MAP_CAMERA } from '../../services/map/mapCamera';
+import { useStoredValue } from '../common/useStoredValue';
+import type { MapController } from '../map/useMapController';
+
+/** About 200 m, so that a single point is shown with its surroundings. */
+const MARGIN_DEGREES = 0.002;
+
+interface GroupCamera {
+  /** The last camera of the Map tab; undefined while it loads. */
+  initialCamera: MapCamera | undefined;
+  showAllPoints(): void;
+}
+
+/** Moves the map to the user, and to the points when the first ones appear, unless `isLocked`. */
+export function useGroupCamera(
+  { camera, viewport, location: { fix } }: MapController,
+  members: readonly GroupMember[],
+  isLocked: boolean,
+): GroupCamera {
+  const { value, isError } = useStoredValue(STORED_MAP_CAMERA);
+  const positions = members.length === 0 && fix ? [fix] : members.map(member => member.point);
+
+  function showAllPoints(): void {
+    const latitudes = positions.map(position => position.lat);
+    const longitudes = positions.map(position => position.lon);
+    if (positions.length > 0 && !isLocked) {
+      camera.showBounds({
+        south: Math.min(...latitudes) - MARGIN_DEGREES,
+        west: Math.min(...longitudes) - MARGIN_DEGREES,
+        north: Math.max(...latitudes) + MARGIN_DEGREES,
+        east: Math.max(...longitudes) + MARGIN_DEGREES,
+      });
+    }
+  }
+
+  const isReady = viewport !== null && positions.length > 0;
+  const hasOtherMembers = members.some(member => !member.isOwn);
+  const ownPoint = members.find(member => member.isOwn)?.point;
+  const updateCamera = useEffectEvent(showAllPoints);
+  useEffect(() => updateCamera(), [isReady, hasOtherMembers, ownPoint?.lat, ownPoint?.lon]);
+
+  return { initialCamera: isError ? STORED_MAP_CAMERA.defaultValue : value, showAllPoints };
+}

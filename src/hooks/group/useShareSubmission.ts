@@ -1,0 +1,74 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { noteSchema } from '../../../contracts/groups';
+import { useGroupClient } from '../../context/GroupSessionContext';
+import { useSnackbar } from '../../context/SnackbarContext';
+import type { LocationFailure } from '../../platform/device';
+import type { ShareResult } from '../../services/group/pointSync';
+import type { GeoPoint, LocationFix } from '../../types/geo';
+import { useLocationRequest } from '../location/useLocationRequest';
+import type { ShareDraft } from './useShareDraft';
+
+/** A less accurate fix is shared only after the user has seen a warning. */
+const MAX_ACCURACY_METERS = 100;
+
+interface ShareSubmission {
+  isBusy: boolean;
+  isNoteInvalid: boolean;
+  inaccurateFix: LocationFix | null;
+  locationFailure: LocationFailure | null;
+  shareFailure: Exclude<ShareResult, 'shared'> | undefined;
+  submitDraft(): void;
+  dismissLocationFailure(): void;
+}
+
+/** Unmounting during the wait for a fix cancels the share. */
+export function useShareSubmission(
+  { target, note, resetDraft }: ShareDraft,
+  currentFix: LocationFix | null,
+): ShareSubmission {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  const location = useMutation({ mutationFn: useLocationRequest() });
+  const share = useMutation({
+    mutationFn: useGroupClient().sharePoint,
+    // Also runs when the form was closed during the request.
+    onSuccess: result =>
+      showSnackbar({ message: t(`group.share.results.${result}`), isError: result !== 'shared' }),
+  });
+  const validNote = noteSchema.safeParse(note).data;
+  const fix = target.kind === 'gps' ? (currentFix ?? location.data?.fix) : null;
+  const inaccurateFix = fix && fix.accuracyMeters > MAX_ACCURACY_METERS ? fix : null;
+
+  function submitDraft(): void {
+    if (validNote === undefined) {
+      return;
+    }
+    const sendPoint = ({ lat, lon }: GeoPoint): void =>
+      share.mutate(
+        { lat, lon, note: validNote },
+        { onSuccess: result => result === 'shared' && resetDraft() },
+      );
+    const position = target.kind === 'gps' ? currentFix : target.position;
+    if (position) {
+      return sendPoint(position);
+    }
+    location.mutate(undefined, {
+      onSuccess({ fix: nextFix }) {
+        if (nextFix && (inaccurateFix || nextFix.accuracyMeters <= MAX_ACCURACY_METERS)) {
+          sendPoint(nextFix);
+        }
+      },
+    });
+  }
+
+  return {
+    isBusy: location.isPending || share.isPending,
+    isNoteInvalid: validNote === undefined,
+    inaccurateFix,
+    locationFailure: location.data?.failure ?? null,
+    shareFailure: share.data === 'shared' ? undefined : share.data,
+    submitDraft,
+    dismissLocationFailure: location.reset,
+  };
+}

@@ -49,12 +49,14 @@ export function createFakeHttpClient(
   return axios.create({
     async adapter(config) {
       let timer: ReturnType<typeof setTimeout> | undefined;
+      let handleAbort: () => void;
       const {
         status,
         data,
         headers = {},
       } = await new Promise<FakeResponse>((resolve, reject) => {
-        config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+        handleAbort = () => reject(new CanceledError());
+        config.signal?.addEventListener?.('abort', handleAbort);
         if (config.timeout) {
           timer = setTimeout(
             () => reject(new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, config)),
@@ -65,7 +67,10 @@ export function createFakeHttpClient(
           resolve,
           reject,
         );
-      }).finally(() => clearTimeout(timer));
+      }).finally(() => {
+        clearTimeout(timer);
+        config.signal?.removeEventListener?.('abort', handleAbort);
+      });
       const response = { status, statusText: '', data, headers, config };
       if (config.validateStatus?.(status) === false) {
         throw new AxiosError(

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  title: { flex: 1, marginLeft: spacing.xs },
+  title: { flex: 1, marginLeft: spacing.xs, marginVertical: spacing.xs },
   mark: { marginLeft: spacing.xs, marginRight: spacing.lg },
 });

@@ -63,7 +63,7 @@ export function CoordinateReadout({ point }: { point: GeoPoint }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
   formatName: { minWidth: 62 },
   value: { flex: 1 },
 });

@@ -62,6 +62,7 @@ export const exchange = {
     missingValue: '“{{field}}” is missing.',
     invalidValue: '“{{value}}” is not valid for “{{field}}”.',
     textTooLong: '“{{field}}” is longer than {{value}} characters.',
+    extraValues: 'The row has more values than the header. Put values with a comma or semicolon in quotes.',
     formulaError: 'The formula in “{{field}}” has an error or no result.',
     unknownType:
       '“{{value}}” is not an entry type. Use harvest, damage, facility, event, observation or planned activity.',

@@ -73,6 +73,7 @@ export const exchange = {
     missingValue: 'Manjka podatek »{{field}}«.',
     invalidValue: '»{{value}}« ni veljavna vrednost za »{{field}}«.',
     textTooLong: 'Besedilo v polju »{{field}}« je daljše od {{value}} znakov.',
+    extraValues: 'Vrstica ima več vrednosti kot glava. Vrednosti z vejico ali podpičjem dajte v narekovaje.',
     formulaError: 'Formula v stolpcu »{{field}}« ima napako ali nima rezultata.',
     unknownType:
       '»{{value}}« ni vrsta vnosa. Vpišite odstrel, škoda, lovski objekt, dogodek, opažanje ali načrtovana aktivnost.',

@@ -92,6 +92,10 @@ export function parseDateText(dateText: string): DateReading | 'ambiguous' | nul
     return null;
   }
   const [, first, separator, second, year, timeText] = match;
+  // After such a date, "6:30-8:00" is a period of time and not a UTC offset.
+  if (/\d ?-/.test(timeText)) {
+    return null;
+  }
   const dayFirst = buildReading(year, second, first, timeText);
   const monthFirst = separator.includes('.') ? null : buildReading(year, first, second, timeText);
   return dayFirst && monthFirst && dayFirst.wallTimeMs !== monthFirst.wallTimeMs

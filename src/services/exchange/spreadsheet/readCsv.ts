@@ -48,5 +48,5 @@ export function readCsv(fileText: string): Workbook {
   if (hasQuoteError) {
     throw new ImportRefusal('unbalancedQuotes');
   }
-  return { sheets: [{ name: '', rows }], dateSystem: 1900 };
+  return { sheets: [{ name: '', rows }], dateSystem: 1900, isDelimited: true };
 }

@@ -17,6 +17,8 @@ export interface Sheet {
 export interface Workbook {
   sheets: Sheet[];
   dateSystem: DateSystem;
+  /** True for CSV, where an unquoted delimiter shifts the rest of its row. */
+  isDelimited?: boolean;
   /** Present in a workbook that Zalaz exported. */
   listName?: string;
 }

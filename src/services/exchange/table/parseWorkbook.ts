@@ -1,6 +1,6 @@
 import { REQUIRED_COLUMNS } from '../columns';
-import { convertRows } from '../import/convertRows';
-import { ImportRefusal } from '../import/importErrors';
+import { convertRows, type EntryCandidate } from '../import/convertRows';
+import { ImportRefusal, RowRejection } from '../import/importErrors';
 import type { ImportContext, ParsedImport } from '../import/importTypes';
 import { createSpeciesResolver } from '../import/speciesResolver';
 import { lookUpType } from '../import/vocabulary';
@@ -23,7 +23,7 @@ function isDataRow({ cells }: SheetRow, { columnIndexes, labels }: Header): bool
 
 /** Imports the rows of every sheet that has all required headers. */
 export async function parseWorkbook(
-  { sheets, dateSystem, listName }: Workbook,
+  { sheets, dateSystem, isDelimited, listName }: Workbook,
   context: ImportContext,
 ): Promise<ParsedImport> {
   const candidates = sheets.flatMap(sheet => {
@@ -55,8 +55,16 @@ export async function parseWorkbook(
       }));
   });
   const resolveSpecies = createSpeciesResolver(context);
+
+  function readRow(row: TableRow): EntryCandidate {
+    if (isDelimited && row.cells.slice(row.header.labels.length).some(hasContent)) {
+      throw new RowRejection('extraValues');
+    }
+    return readEntryRow(row, resolveSpecies);
+  }
+
   return {
-    ...(await convertRows(rows, row => readEntryRow(row, resolveSpecies), context)),
+    ...(await convertRows(rows, readRow, context)),
     listName,
     ignoredColumns: [...new Set(tables.flatMap(({ header }) => header.ignoredLabels))],
     ignoredSheets: sheets

@@ -73,6 +73,10 @@ export function readPosition(row: TableRow): GeoPoint {
     const hasGkValue = (readValue(row, 'gkE') ?? readValue(row, 'gkN')) !== undefined;
     throw new RowRejection(hasGkValue ? 'invalidGk' : 'missingPosition');
   }
+  // An exported row has no GK only when its position really is far from Slovenia.
+  if (!gkPoint && readValue(row, 'exportedDate') !== undefined) {
+    return point;
+  }
   const swappedPoint = { lat: point.lon, lon: point.lat };
   if (isWithinBounds(swappedPoint, SLOVENIA_BOUNDS)) {
     if (gkPoint && isSamePosition(swappedPoint, gkPoint)) {

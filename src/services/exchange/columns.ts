@@ -46,6 +46,9 @@ export const INFORMATIVE_COLUMNS = ['media', 'ground', 'groundCode'] as const;
 
 export type ExportColumn = Exclude<ImportColumn, 'time'> | (typeof INFORMATIVE_COLUMNS)[number];
 
+/** Fills the GK cells of an exported position that is outside the D48/GK range. */
+export const NO_GK_TEXT = '–';
+
 /** The three columns that hold one instant. */
 export interface InstantColumns {
   wallTime: 'date' | 'endsAt';

@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { CFB } from 'xlsx';
 import { buildJsonFile, buildTable, buildWorkbook, parseFile } from '../../../../test/support/exchange';
 
@@ -16,6 +16,12 @@ function buildKmzWithDeclaredSize(byteCount) {
   return new Uint8Array(archive);
 }
 
+function buildRepeatedOds(tag, attribute) {
+  const parts = unzipSync(buildWorkbook({ List1: TABLE }, { bookType: 'ods' }));
+  const xml = strFromU8(parts['content.xml']).replace(`<table:${tag}`, `$& table:${attribute}="900000000"`);
+  return zipSync({ ...parts, 'content.xml': strToU8(xml) });
+}
+
 function buildEncryptedWorkbook() {
   const container = CFB.utils.cfb_new();
   CFB.utils.cfb_add(container, '/EncryptedPackage', [0]);
@@ -30,6 +36,8 @@ test.each([
   ['tooManyRows', 'CSV', () => CSV_HEADER + 'a\n'.repeat(50_001)],
   ['tooManyRows', 'GPX', () => `<gpx>${'<wpt/>'.repeat(50_001)}</gpx>`],
   ['tooManyRows', 'a workbook', () => replaceSheet(`<worksheet>${'<row><c><v>1</v></c></row>'.repeat(60_000)}</worksheet>`)],
+  ['tooManyRows', 'repeated ODS rows', () => buildRepeatedOds('table-row', 'number-rows-repeated')],
+  ['tooComplex', 'repeated ODS cells', () => buildRepeatedOds('table-cell', 'number-columns-repeated')],
   ['tooComplex', 'deep nesting', () => `<kml>${'<Folder>'.repeat(100_000)}`],
   ['newerVersion', 'version 2', () => '{"version":2,"items":[]}'],
   ['foreignJson', 'GeoJSON', () => '{"type":"FeatureCollection"}'],

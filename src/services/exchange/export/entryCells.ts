@@ -2,7 +2,7 @@ import type { CellObject, ColInfo } from 'xlsx';
 import { entries as englishLabels } from '../../../i18n/en/entries';
 import { entries as slovenianLabels } from '../../../i18n/sl/entries';
 import { getSpeciesName } from '../../species/speciesLookup';
-import type { ExportColumn } from '../columns';
+import { NO_GK_TEXT, type ExportColumn } from '../columns';
 import { replaceInvalidUnicode } from '../text';
 import { convertWallTimeToSerial, getLocalOffsetMs } from '../wallTime';
 import type { ExportContext, ExportedEntry } from './exportTypes';
@@ -32,7 +32,7 @@ export function buildNumberCell(value: number | null | undefined, format?: strin
 }
 
 function buildGkCell(meters: number | null): OptionalCell {
-  return buildNumberCell(meters && Math.round(meters * 100) / 100, '0.0');
+  return meters === null ? buildTextCell(NO_GK_TEXT) : buildNumberCell(Math.round(meters * 100) / 100, '0.0');
 }
 
 function buildDateCell(instantMs: number): OptionalCell {

@@ -1,13 +1,15 @@
 import { zipSync } from 'fflate';
 import { read, type CellObject, type WorkBook, type WorkSheet } from 'xlsx';
+import { convertToByteString } from '../import/decodeUtf8';
 import { ImportRefusal } from '../import/importErrors';
 import type { Archive } from '../import/openArchive';
 import { MAX_COLUMN_COUNT } from '../limits';
+import { checkOdsSize } from './checkOdsSize';
 import { fillMergedCells, hasContent, type Cell, type SheetRow, type Workbook } from './workbook';
 
 /** The row capacity of an .xls sheet. It also bounds the repeated rows of an .ods sheet. */
 const MAX_READ_ROW_COUNT = 65_536;
-const ODS_PATHS = ['META-INF/manifest.xml', 'content.xml'];
+const ODS_PATHS = ['META-INF/manifest.xml', 'styles.xml', 'content.xml'];
 
 function convertCell(cell: CellObject | undefined): Cell {
   if (cell?.t === 'e') {
@@ -62,6 +64,7 @@ export function readXls(bytes: Uint8Array): Workbook {
 
 /** Repacks the parts uncompressed, because xlsx's own inflater has no size limit. */
 export function readOds(archive: Archive): Workbook {
-  const parts = Object.fromEntries(ODS_PATHS.map(path => [path, archive.readFile(path)]));
+  const parts = Object.fromEntries(ODS_PATHS.filter(path => archive.paths.includes(path)).map(path => [path, archive.readFile(path)]));
+  checkOdsSize(convertToByteString(parts['content.xml']));
   return convertWorkbook(readWorkbook(zipSync(parts, { level: 0 })));
 }

@@ -7,8 +7,9 @@ import {
 } from '../../coordinates/coordinateRanges';
 import { convertGkToWgs, convertWgsToGk } from '../../coordinates/gkConversion';
 import { parseCoordinateInput } from '../../coordinates/parseCoordinateInput';
+import { NO_GK_TEXT } from '../columns';
 import { RowRejection } from '../import/importErrors';
-import { readValue, rejectCell, type TableRow } from './tableRow';
+import { readText, readValue, rejectCell, type TableRow } from './tableRow';
 
 /** Covers degrees rounded to four decimals and the spread between D48 transformations. */
 const MAX_DISAGREEMENT_METERS = 10;
@@ -73,8 +74,8 @@ export function readPosition(row: TableRow): GeoPoint {
     const hasGkValue = (readValue(row, 'gkE') ?? readValue(row, 'gkN')) !== undefined;
     throw new RowRejection(hasGkValue ? 'invalidGk' : 'missingPosition');
   }
-  // An exported row has no GK only when its position really is far from Slovenia.
-  if (!gkPoint && readValue(row, 'exportedDate') !== undefined) {
+  const isExportedAbroad = !gkPoint && readText(row, 'gkE') === NO_GK_TEXT && readValue(row, 'exportedDate') !== undefined;
+  if (isExportedAbroad) {
     return point;
   }
   const swappedPoint = { lat: point.lon, lon: point.lat };

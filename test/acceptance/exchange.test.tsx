@@ -2,7 +2,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { getEntries } from '../../src/services/entries/entryRepository';
 import { getLists } from '../../src/services/lists/listRepository';
 import { createFakePlatform } from '../fakes/createFakePlatform';
-import { buildJsonFile, buildTable, buildWorkbook, createPickedDocument } from '../support/exchange';
+import {
+  buildJsonFile,
+  buildTable,
+  buildWorkbook,
+  createPickedDocument,
+} from '../support/exchange';
 import { buildEntryContent, seedList } from '../support/factories';
 import { flushUpdates, openDrawerItem, pressButton, renderApp } from '../support/renderApp';
 
@@ -21,7 +26,9 @@ async function openLists() {
 }
 
 async function importFile(platform, content) {
-  platform.documentPicker.pickDocument.mockResolvedValueOnce(createPickedDocument(platform.fileSystem, 'DOC-0001', content));
+  platform.documentPicker.pickDocument.mockResolvedValueOnce(
+    createPickedDocument(platform.fileSystem, 'DOC-0001', content),
+  );
   await pressButton('Import');
 }
 
@@ -83,7 +90,7 @@ test('a failed export is reported and shares nothing', async () => {
 test('a refusal names the missing column and offers another file', async () => {
   const { platform } = await openLists();
   await importFile(platform, buildWorkbook({ A: buildTable({}).map(row => row.slice(1)) }));
-  await screen.findByText(/^Missing column: title\./);
+  await screen.findByText(/^Missing columns: title\./);
   await pressButton('Choose another file');
   expect(platform.documentPicker.pickDocument).toHaveBeenCalledTimes(2);
 });
@@ -92,7 +99,8 @@ test('progress appears before the file is read, and Cancel stores nothing', asyn
   const { platform } = await openLists();
   const { readBytes } = platform.fileSystem;
   let resumeReading;
-  platform.fileSystem.readBytes = path => new Promise(resolve => (resumeReading = () => resolve(readBytes(path))));
+  platform.fileSystem.readBytes = path =>
+    new Promise(resolve => (resumeReading = () => resolve(readBytes(path))));
   await importFile(platform, buildJsonFile('Club', [buildEntryContent()]));
   await waitFor(() => expect(resumeReading).toBeDefined());
   expect(screen.getByRole('progressbar', { name: 'Importing' })).toBeVisible();

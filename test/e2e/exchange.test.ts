@@ -12,7 +12,10 @@ const ENTRIES = ['Preža 1', 'Preža 2', 'Preža 3'].map((title, index) => ({
 }));
 
 async function importFile({ page, pressButton }, buffer) {
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton('Import')]);
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton('Import'),
+  ]);
   await fileChooser.setFiles({ name: 'attachment', mimeType: 'application/octet-stream', buffer });
 }
 
@@ -25,7 +28,10 @@ async function downloadExport({ page, pressButton }, formatName) {
 async function openWithJsonImport(entries) {
   const preview = await openPreview({ device: { now: '2027-01-15T10:00' } });
   await preview.openDrawerItem('Lists');
-  await importFile(preview, Buffer.from(JSON.stringify({ version: 1, list: { name: 'Hides' }, entries })));
+  await importFile(
+    preview,
+    Buffer.from(JSON.stringify({ version: 1, list: { name: 'Hides' }, entries })),
+  );
   return preview;
 }
 
@@ -38,13 +44,23 @@ test('acceptance check 5: a downloaded workbook imports with identical fields', 
   await preview.waitForText('3 entries imported');
   await preview.pressButton('Open list');
   const { buffer } = await downloadExport(preview, /^JSON/);
-  expect(JSON.parse(buffer.toString())).toMatchObject({ list: { name: 'Hides (imported) (imported)' }, entries: ENTRIES });
+  expect(JSON.parse(buffer.toString())).toMatchObject({
+    list: { name: 'Hides (imported) (imported)' },
+    entries: ENTRIES,
+  });
 });
 
 test('acceptance check 6: a JSON entry without lat is skipped and the others are imported', async () => {
-  const preview = await openWithJsonImport([ENTRIES[0], { ...ENTRIES[1], lat: undefined }, ENTRIES[2]]);
+  const preview = await openWithJsonImport([
+    ENTRIES[0],
+    { ...ENTRIES[1], lat: undefined },
+    ENTRIES[2],
+  ]);
   await preview.waitForText('1 rows skipped');
   await preview.pressButton('Open list');
   await preview.waitForText('Preža 3');
-  expect(await preview.page.getByText(/^Preža \d$/).allTextContents()).toEqual(['Preža 1', 'Preža 3']);
+  expect(await preview.page.getByText(/^Preža \d$/).allTextContents()).toEqual([
+    'Preža 1',
+    'Preža 3',
+  ]);
 });

@@ -46,7 +46,11 @@ export function buildWorkbook(
   const workbook = utils.book_new();
   workbook.Workbook = { WBProps: { date1904 } };
   for (const [name, sheet] of Object.entries(sheets)) {
-    utils.book_append_sheet(workbook, Array.isArray(sheet) ? utils.aoa_to_sheet(sheet) : sheet, name);
+    utils.book_append_sheet(
+      workbook,
+      Array.isArray(sheet) ? utils.aoa_to_sheet(sheet) : sheet,
+      name,
+    );
   }
   return new Uint8Array(write(workbook, { type: 'array', bookType, bookSST: true }));
 }
@@ -55,7 +59,11 @@ export function buildJsonFile(name: string, entries: unknown[]) {
   return JSON.stringify({ version: 1, list: { name }, entries });
 }
 
-export function createPickedDocument(fileSystem: FileSystem, name: string, content: Uint8Array | string): PickedDocument {
+export function createPickedDocument(
+  fileSystem: FileSystem,
+  name: string,
+  content: Uint8Array | string,
+): PickedDocument {
   const bytes = encodeContent(content);
   return {
     name,

@@ -13,7 +13,7 @@ export function ImportButton({ style }: { style?: StyleProp<ViewStyle> }): React
     <>
       <Button
         variant="secondary"
-        icon="file-import-outline"
+        icon="tray-arrow-down"
         label={t('exchange.import')}
         onPress={importFlow.startImport}
         style={style}

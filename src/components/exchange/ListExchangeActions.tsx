@@ -42,13 +42,13 @@ export function ListExchangeActions({ list, entryCount }: ListExchangeActionsPro
     <>
       <Row>
         <ActionTile
-          icon="file-export-outline"
+          icon="tray-arrow-up"
           label={t('exchange.export')}
           isDisabled={entryCount === 0}
           onPress={() => setIsFormatSheetOpen(true)}
         />
         <ActionTile
-          icon="file-import-outline"
+          icon="tray-arrow-down"
           label={t('exchange.import')}
           onPress={importFlow.startImport}
         />

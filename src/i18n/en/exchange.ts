@@ -42,11 +42,11 @@ export const exchange = {
     unpackedTooLarge: 'Unpacked, the file is larger than 100 MB. Split it into smaller files.',
     tooManyRows: 'The file has more than 50,000 rows. Split it into smaller files.',
     tooComplex:
-      'The file has too many elements, or they are nested too deeply. Export only its points.',
+      'The file has too many elements, or they are nested too deeply. Save only the points or the table in it.',
     newerVersion:
       'The file comes from a newer version of Zalaz (file version {{detail}}). Update the app.',
     missingColumns:
-      'Missing column: {{detail}}. Add it to the header row, even if its cells stay empty.',
+      'Missing columns: {{detail}}. The header row needs each of them, even if its cells stay empty.',
     duplicateColumn: 'The column “{{detail}}” appears twice. Rename or delete one of them.',
     unknownFormat:
       'This file format is not supported. Choose a table with the columns {{columns}}, or a JSON, GPX, KML or KMZ file.',
@@ -62,7 +62,8 @@ export const exchange = {
     missingValue: '“{{field}}” is missing.',
     invalidValue: '“{{value}}” is not valid for “{{field}}”.',
     textTooLong: '“{{field}}” is longer than {{value}} characters.',
-    extraValues: 'The row has more values than the header. Put values with a comma or semicolon in quotes.',
+    extraValues:
+      'The row has more values than the header. Put values with a comma or semicolon in quotes.',
     formulaError: 'The formula in “{{field}}” has an error or no result.',
     unknownType:
       '“{{value}}” is not an entry type. Use harvest, damage, facility, event, observation or planned activity.',
@@ -72,6 +73,9 @@ export const exchange = {
     ambiguousDate: 'Day and month are ambiguous in “{{value}}”. Write the date like 31. 1. 2027.',
     invalidTime: '“{{value}}” is not a time. Write it like 6:30.',
     conflictingTimes: 'The date has a different time than the column “{{field}}”.',
+    conflictingOffset:
+      '“{{value}}” in “{{field}}” does not match summer or winter time on that date. Clear the cell to use local time.',
+    endsBeforeStart: 'The end is not after the start.',
     futureDate: 'The date is in the future, which only a planned activity may be.',
     missingPosition: 'The location is missing. Fill in lat and lon, or gkE and gkN.',
     invalidGk: 'The GK coordinates are not valid. In Slovenia they look like 462131 and 101250.',

@@ -7,7 +7,7 @@ export const exchange = {
     xlsx: { name: 'Excel', purpose: 'Preglednica za lovsko družino' },
     json: { name: 'JSON', purpose: 'Za Zalaz v drugem telefonu' },
     gpx: { name: 'GPX', purpose: 'Za napravo GPS ali navigacijo' },
-    kml: { name: 'KML', purpose: 'Za Google Earth in Moje zemljevide' },
+    kml: { name: 'KML', purpose: 'Za Google Earth in Maps' },
   },
   exporting: 'Priprava datoteke',
   importing: 'Uvažanje',
@@ -53,11 +53,11 @@ export const exchange = {
     unpackedTooLarge: 'Razširjena datoteka je večja od 100 MB. Razdelite jo na manjše.',
     tooManyRows: 'Datoteka ima več kot 50.000 vrstic. Razdelite jo na manjše.',
     tooComplex:
-      'Datoteka ima preveč elementov ali pa so pregloboko ugnezdeni. Izvozite samo točke.',
+      'Datoteka ima preveč elementov ali pa so pregloboko ugnezdeni. Shranite samo točke ali preglednico.',
     newerVersion:
       'Datoteka je iz novejšega Zalaza (različica datoteke {{detail}}). Posodobite aplikacijo.',
     missingColumns:
-      'Manjka stolpec: {{detail}}. Dodajte ga v glavo preglednice, tudi če ostane prazen.',
+      'Manjkajoči stolpci: {{detail}}. Dodajte jih v glavo preglednice, tudi če ostanejo prazni.',
     duplicateColumn: 'Stolpec »{{detail}}« se pojavi dvakrat. Enega preimenujte ali izbrišite.',
     unknownFormat:
       'Ta oblika datoteke ni podprta. Izberite preglednico s stolpci {{columns}} ali datoteko JSON, GPX, KML ali KMZ.',
@@ -73,7 +73,8 @@ export const exchange = {
     missingValue: 'Manjka podatek »{{field}}«.',
     invalidValue: '»{{value}}« ni veljavna vrednost za »{{field}}«.',
     textTooLong: 'Besedilo v polju »{{field}}« je daljše od {{value}} znakov.',
-    extraValues: 'Vrstica ima več vrednosti kot glava. Vrednosti z vejico ali podpičjem dajte v narekovaje.',
+    extraValues:
+      'Vrstica ima več vrednosti kot glava. Vrednosti z vejico ali podpičjem dajte v narekovaje.',
     formulaError: 'Formula v stolpcu »{{field}}« ima napako ali nima rezultata.',
     unknownType:
       '»{{value}}« ni vrsta vnosa. Vpišite odstrel, škoda, lovski objekt, dogodek, opažanje ali načrtovana aktivnost.',
@@ -84,6 +85,9 @@ export const exchange = {
       'Iz »{{value}}« ni jasno, kaj je dan in kaj mesec. Datum zapišite kot 31. 1. 2027.',
     invalidTime: '»{{value}}« ni ura. Zapišite jo kot 6:30.',
     conflictingTimes: 'Ura ob datumu se ne ujema s stolpcem »{{field}}«.',
+    conflictingOffset:
+      '»{{value}}« v stolpcu »{{field}}« ne ustreza poletnemu ali zimskemu času na ta dan. Za krajevni čas celico izpraznite.',
+    endsBeforeStart: 'Konec ni po začetku.',
     futureDate: 'Datum je v prihodnosti, kar je dovoljeno le za načrtovano aktivnost.',
     missingPosition: 'Manjka lokacija. Vpišite širino in dolžino (lat, lon) ali koordinati GK.',
     invalidGk: 'Koordinati GK nista veljavni. V Sloveniji sta na primer 462131 in 101250.',

@@ -23,7 +23,13 @@ const HARVEST = buildEntryContent({
 async function createExporter() {
   const database = await createMigratedDatabase();
   const source = await seedList(database, 'Odstrel', [{ ...HARVEST, groupCode: 'SECRET77' }]);
-  const photo = { id: 'photo', entryId: source.entries[0].id, kind: 'photo', localPath: 'media/buck.jpg', takenAt: HARVEST.occurredAt };
+  const photo = {
+    id: 'photo',
+    entryId: source.entries[0].id,
+    kind: 'photo',
+    localPath: 'media/buck.jpg',
+    takenAt: HARVEST.occurredAt,
+  };
   await database.executeBatch(buildMediaUpserts([photo]));
   const platform = {
     database,
@@ -33,8 +39,15 @@ async function createExporter() {
     referenceContent: IMPORT_CONTEXT.referenceContent,
   };
   async function exportFiles(format, overrides = {}) {
-    const files = await exportEntries(platform, { ...source, ...overrides }, { format, language: 'sl', reportProgress: () => {} });
-    return files.map(({ path }) => ({ name: path.split('/').at(-1), bytes: platform.fileSystem.files.get(path).bytes }));
+    const files = await exportEntries(
+      platform,
+      { ...source, ...overrides },
+      { format, language: 'sl', reportProgress: () => {} },
+    );
+    return files.map(({ path }) => ({
+      name: path.split('/').at(-1),
+      bytes: platform.fileSystem.files.get(path).bytes,
+    }));
   }
   return { platform, source, exportFiles };
 }
@@ -43,8 +56,12 @@ test('a workbook has the nine columns first, real cells, readable names and widt
   const [{ bytes }] = await (await createExporter()).exportFiles('xlsx');
   const sheet = read(bytes, { cellStyles: true }).Sheets.Odstrel;
   const [header, row] = utils.sheet_to_json(sheet, { header: 1, raw: false });
-  expect(header.slice(0, 10).join()).toBe('title,type,species,date,lat,lon,gkE,gkN,description,media');
-  expect(row.slice(1, 8).join()).toBe('Odstrel,Srna,7. 1. 2027 06:30,45.924830,14.901200,492708.0,86741.3');
+  expect(header.slice(0, 10).join()).toBe(
+    'title,type,species,date,lat,lon,gkE,gkN,description,media',
+  );
+  expect(row.slice(1, 8).join()).toBe(
+    'Odstrel,Srna,7. 1. 2027 06:30,45.924830,14.901200,492708.0,86741.3',
+  );
   expect(['D2', 'E2', 'G2'].map(address => sheet[address].t)).toEqual(['n', 'n', 'n']);
   expect(sheet.A2).toMatchObject({ t: 's', v: HARVEST.title });
   expect(sheet.A2.f).toBeUndefined();
@@ -57,20 +74,33 @@ test('JSON has the version, the list and the entries', async () => {
   expect(JSON.parse(strFromU8(bytes))).toEqual({
     version: 1,
     list: source.list,
-    entries: [{ ...source.entries[0], groupCode: undefined, media: ['buck.jpg'], ground: 'Bukov Gaj', groundCode: '9001' }],
+    entries: [
+      {
+        ...source.entries[0],
+        groupCode: undefined,
+        media: ['buck.jpg'],
+        ground: 'Bukov Gaj',
+        groundCode: '9001',
+      },
+    ],
   });
 });
 
-test.each(EXPORT_FORMATS)('%s names the ground and media, omits the group code and imports again', async format => {
-  const [{ name, bytes }] = await (await createExporter()).exportFiles(format);
-  const text = (format === 'xlsx' ? Object.values(unzipSync(bytes)) : [bytes]).map(part => strFromU8(part)).join();
-  expect(name).toBe(`Odstrel.${format}`);
-  expect(text).toContain('Bukov Gaj');
-  expect(text).toContain('buck.jpg');
-  expect(text).not.toMatch(/SECRET77|groupCode|media\//);
-  const { listName, entries } = await parseFile(bytes);
-  expect({ listName, entries }).toEqual({ listName: 'Odstrel', entries: [HARVEST] });
-});
+test.each(EXPORT_FORMATS)(
+  '%s names the ground and media, omits the group code and imports again',
+  async format => {
+    const [{ name, bytes }] = await (await createExporter()).exportFiles(format);
+    const text = (format === 'xlsx' ? Object.values(unzipSync(bytes)) : [bytes])
+      .map(part => strFromU8(part))
+      .join();
+    expect(name).toBe(`Odstrel.${format}`);
+    expect(text).toContain('Bukov Gaj');
+    expect(text).toContain('buck.jpg');
+    expect(text).not.toMatch(/SECRET77|groupCode|media\//);
+    const { listName, entries } = await parseFile(bytes);
+    expect({ listName, entries }).toEqual({ listName: 'Odstrel', entries: [HARVEST] });
+  },
+);
 
 test.each([
   ['Preže 2026/27: "sever"?', 'Preže 2026 27 sever.xlsx'],
@@ -79,30 +109,42 @@ test.each([
   ['CON', 'Zalaz CON.xlsx'],
   ['History', 'History.xlsx'],
 ])('the list %s is exported as %s and keeps its name', async (listName, expectedFileName) => {
-  const [{ name, bytes }] = await (await createExporter()).exportFiles('xlsx', { list: { name: listName } });
+  const [{ name, bytes }] = await (
+    await createExporter()
+  ).exportFiles('xlsx', { list: { name: listName } });
   expect(name).toBe(expectedFileName);
   expect((await parseFile(bytes)).listName).toBe(listName);
 });
 
 test('an extra sheet follows the entries and does not affect importing', async () => {
-  const rows = [['Vrsta', 'Število'], ['Srna', 1]];
-  const [{ bytes }] = await (await createExporter()).exportFiles('xlsx', { extraSheet: { name: 'Skupaj', rows } });
+  const rows = [
+    ['Vrsta', 'Število'],
+    ['Srna', 1],
+  ];
+  const [{ bytes }] = await (
+    await createExporter()
+  ).exportFiles('xlsx', { extraSheet: { name: 'Skupaj', rows } });
   expect(utils.sheet_to_json(read(bytes).Sheets.Skupaj, { header: 1 })).toEqual(rows);
   expect((await parseFile(bytes)).entries).toEqual([HARVEST]);
 });
 
-test.each([3000, 5200])('%i long entries are exported in parts that each import', async entryCount => {
-  const { source, exportFiles } = await createExporter();
-  const entries = Array.from({ length: entryCount }, (_item, index) => ({
-    ...source.entries[0],
-    title: String(index),
-    description: index < 500 ? '' : 'a'.repeat(2000),
-  }));
-  const files = await exportFiles('json', { entries });
-  const parts = await Promise.all(files.map(file => parseFile(file.bytes)));
-  expect(files[1].name).toBe(`Odstrel (2-${files.length}).json`);
-  expect(parts.flatMap(part => part.entries.map(entry => entry.title))).toEqual(entries.map(entry => entry.title));
-});
+test.each([3000, 5200])(
+  '%i long entries are exported in parts that each import',
+  async entryCount => {
+    const { source, exportFiles } = await createExporter();
+    const entries = Array.from({ length: entryCount }, (_item, index) => ({
+      ...source.entries[0],
+      title: String(index),
+      description: index < 500 ? '' : 'a'.repeat(2000),
+    }));
+    const files = await exportFiles('json', { entries });
+    const parts = await Promise.all(files.map(file => parseFile(file.bytes)));
+    expect(files[1].name).toBe(`Odstrel (2-${files.length}).json`);
+    expect(parts.flatMap(part => part.entries.map(entry => entry.title))).toEqual(
+      entries.map(entry => entry.title),
+    );
+  },
+);
 
 test('an export deletes only the exports that are over a day old', async () => {
   const { platform, exportFiles } = await createExporter();

@@ -1,5 +1,11 @@
 import { createMemoryFileSystem } from '../../../../test/fakes/memoryFileSystem';
-import { buildJsonFile, buildTable, buildWorkbook, createPickedDocument, IMPORT_CONTEXT } from '../../../../test/support/exchange';
+import {
+  buildJsonFile,
+  buildTable,
+  buildWorkbook,
+  createPickedDocument,
+  IMPORT_CONTEXT,
+} from '../../../../test/support/exchange';
 import { buildEntryContent, seedList } from '../../../../test/support/factories';
 import { createMigratedDatabase } from '../../../../test/support/testDatabase';
 import { getEntries } from '../../entries/entryRepository';
@@ -12,7 +18,12 @@ async function createPlatform() {
   const database = await createMigratedDatabase();
   await seedList(database, 'Existing', [{ title: 'Existing entry' }]);
   const { referenceContent, now } = IMPORT_CONTEXT;
-  return { database, fileSystem: createMemoryFileSystem(), referenceContent, clock: { now: () => now } };
+  return {
+    database,
+    fileSystem: createMemoryFileSystem(),
+    referenceContent,
+    clock: { now: () => now },
+  };
 }
 
 function importContent(platform, content, { name = 'file', ...options } = {}) {
@@ -27,7 +38,11 @@ async function readState({ database }) {
 test('regenerates ids, drops a group code and leaves existing rows unchanged', async () => {
   const platform = await createPlatform();
   const { lists, entries } = await readState(platform);
-  const file = { version: 1, list: lists[0], entries: [{ ...entries[0], title: 'Changed', groupCode: 'ABCDEF', sex: null }] };
+  const file = {
+    version: 1,
+    list: lists[0],
+    entries: [{ ...entries[0], title: 'Changed', groupCode: 'ABCDEF', sex: null }],
+  };
   const { list } = await importContent(platform, JSON.stringify(file));
   const [importedEntry] = await getEntries(platform.database, { listId: list.id });
   expect(list.name).toBe('Existing (imported)');
@@ -43,7 +58,11 @@ test.each([
   ['.xlsx', 'List (imported)'],
   ['x'.repeat(70), `${'x'.repeat(48)}… (imported)`],
 ])('names the list after the file %s', async (name, expectedName) => {
-  const { list } = await importContent(await createPlatform(), buildWorkbook({ A: buildTable({}) }), { name });
+  const { list } = await importContent(
+    await createPlatform(),
+    buildWorkbook({ A: buildTable({}) }),
+    { name },
+  );
   expect(list.name).toBe(expectedName);
 });
 
@@ -61,7 +80,9 @@ test('refuses a large file of unreported size without reading it', async () => {
   const platform = await createPlatform();
   const readBytes = jest.spyOn(platform.fileSystem, 'readBytes');
   const document = createPickedDocument(platform.fileSystem, 'video', new Uint8Array(6e6));
-  await expect(importDocument(platform, { ...document, sizeBytes: null }, IMPORT_CONTEXT)).rejects.toMatchObject({ reason: 'fileTooLarge' });
+  await expect(
+    importDocument(platform, { ...document, sizeBytes: null }, IMPORT_CONTEXT),
+  ).rejects.toMatchObject({ reason: 'fileTooLarge' });
   expect(readBytes).not.toHaveBeenCalled();
   expect(platform.fileSystem.files.size).toBe(0);
 });
@@ -71,27 +92,41 @@ test('a failure of each storage call, statement or progress report in turn store
   const expectedState = await readState(platform);
   let remainingStepCount = 0;
   const isFailingStep = () => remainingStepCount-- === 0;
-  const injectFault = run => async (...parameters) => {
-    if (isFailingStep()) {
-      throw new Error('injected fault');
-    }
-    return run(...parameters);
-  };
+  const injectFault =
+    run =>
+    async (...parameters) => {
+      if (isFailingStep()) {
+        throw new Error('injected fault');
+      }
+      return run(...parameters);
+    };
   const faultyPlatform = {
     ...platform,
     fileSystem: Object.fromEntries(
-      Object.entries(platform.fileSystem).map(([name, member]) => [name, typeof member === 'function' ? injectFault(member) : member]),
+      Object.entries(platform.fileSystem).map(([name, member]) => [
+        name,
+        typeof member === 'function' ? injectFault(member) : member,
+      ]),
     ),
     database: {
       executeBatch: statements =>
-        platform.database.executeBatch(statements.map(statement => (isFailingStep() ? { sql: 'DELETE FROM injected' } : statement))),
+        platform.database.executeBatch(
+          statements.map(statement =>
+            isFailingStep() ? { sql: 'DELETE FROM injected' } : statement,
+          ),
+        ),
     },
   };
 
   let faultCount = 0;
   for (; ; faultCount += 1) {
     remainingStepCount = faultCount;
-    const error = await importContent(faultyPlatform, LONG_FILE, { reportProgress: injectFault(() => {}) }).then(() => null, failure => failure.message);
+    const error = await importContent(faultyPlatform, LONG_FILE, {
+      reportProgress: injectFault(() => {}),
+    }).then(
+      () => null,
+      failure => failure.message,
+    );
     if (!error) {
       break;
     }

@@ -1,6 +1,11 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { CFB } from 'xlsx';
-import { buildJsonFile, buildTable, buildWorkbook, parseFile } from '../../../../test/support/exchange';
+import {
+  buildJsonFile,
+  buildTable,
+  buildWorkbook,
+  parseFile,
+} from '../../../../test/support/exchange';
 
 const TABLE = buildTable({});
 const WORKBOOK = buildWorkbook({ List1: TABLE });
@@ -11,14 +16,22 @@ function replaceSheet(xml) {
 }
 
 function buildKmzWithDeclaredSize(byteCount) {
-  const archive = Buffer.from(zipSync({ 'doc.kml': strToU8(`<kml>${' '.repeat(200_000)}</kml>`) }, { level: byteCount > 1e6 ? 0 : 6 }));
+  const archive = Buffer.from(
+    zipSync(
+      { 'doc.kml': strToU8(`<kml>${' '.repeat(200_000)}</kml>`) },
+      { level: byteCount > 1e6 ? 0 : 6 },
+    ),
+  );
   archive.writeUInt32LE(byteCount, archive.lastIndexOf('PK\x01\x02') + 24);
   return new Uint8Array(archive);
 }
 
 function buildRepeatedOds(tag, attribute) {
   const parts = unzipSync(buildWorkbook({ List1: TABLE }, { bookType: 'ods' }));
-  const xml = strFromU8(parts['content.xml']).replace(`<table:${tag}`, `$& table:${attribute}="900000000"`);
+  const xml = strFromU8(parts['content.xml']).replace(
+    `<table:${tag}`,
+    `$& table:${attribute}="900000000"`,
+  );
   return zipSync({ ...parts, 'content.xml': strToU8(xml) });
 }
 
@@ -35,9 +48,17 @@ test.each([
   ['tooManyRows', 'JSON', () => buildJsonFile('A', new Array(50_001).fill({}))],
   ['tooManyRows', 'CSV', () => CSV_HEADER + 'a\n'.repeat(50_001)],
   ['tooManyRows', 'GPX', () => `<gpx>${'<wpt/>'.repeat(50_001)}</gpx>`],
-  ['tooManyRows', 'a workbook', () => replaceSheet(`<worksheet>${'<row><c><v>1</v></c></row>'.repeat(60_000)}</worksheet>`)],
+  [
+    'tooManyRows',
+    'a workbook',
+    () => replaceSheet(`<worksheet>${'<row><c><v>1</v></c></row>'.repeat(60_000)}</worksheet>`),
+  ],
   ['tooManyRows', 'repeated ODS rows', () => buildRepeatedOds('table-row', 'number-rows-repeated')],
-  ['tooComplex', 'repeated ODS cells', () => buildRepeatedOds('table-cell', 'number-columns-repeated')],
+  [
+    'tooComplex',
+    'repeated ODS cells',
+    () => buildRepeatedOds('table-cell', 'number-columns-repeated'),
+  ],
   ['tooComplex', 'deep nesting', () => `<kml>${'<Folder>'.repeat(100_000)}`],
   ['newerVersion', 'version 2', () => '{"version":2,"items":[]}'],
   ['foreignJson', 'GeoJSON', () => '{"type":"FeatureCollection"}'],
@@ -62,5 +83,8 @@ test.each([
 
 test('names the missing columns of the closest sheet', async () => {
   const bytes = buildWorkbook({ A: [['title']], B: TABLE.map(row => row.slice(0, -2)) });
-  await expect(parseFile(bytes)).rejects.toMatchObject({ reason: 'missingColumns', detail: 'gkN, description' });
+  await expect(parseFile(bytes)).rejects.toMatchObject({
+    reason: 'missingColumns',
+    detail: 'gkN, description',
+  });
 });

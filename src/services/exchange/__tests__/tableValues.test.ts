@@ -45,12 +45,28 @@ test.each([
   [{ date: '13/02/2027' }, { occurredAt: new Date(2027, 1, 13).toISOString() }],
   [{ date: '2/13/2027 6:05 pm' }, { occurredAt: new Date(2027, 1, 13, 18, 5).toISOString() }],
   [{ date: '1. 5. 2028', type: 'Načrtovana aktivnost' }, { type: 'plannedActivity' }],
-  [{ lat: '45,92483\u00a0', lon: ' 14,9012°' }, { lat: 45.92483, lon: 14.9012 }],
-  [{ lat: `46°30'0"N`, lon: `15°15'0"E` }, { lat: 46.5, lon: 15.25 }],
-  [{ lat: 14.9012, lon: 45.92483, ...GK_POINT }, { lat: 45.92483, lon: 14.9012 }],
-  [{ gkE: 0, gkN: '-' }, { lat: 45.92483, lon: 14.9012 }],
+  [
+    { lat: '45,92483\u00a0', lon: ' 14,9012°' },
+    { lat: 45.92483, lon: 14.9012 },
+  ],
+  [
+    { lat: `46°30'0"N`, lon: `15°15'0"E` },
+    { lat: 46.5, lon: 15.25 },
+  ],
+  [
+    { lat: 14.9012, lon: 45.92483, ...GK_POINT },
+    { lat: 45.92483, lon: 14.9012 },
+  ],
+  [
+    { gkE: 0, gkN: '-' },
+    { lat: 45.92483, lon: 14.9012 },
+  ],
+  [{ title: 'Pre\0ža' }, { title: 'Preža' }],
   [{ title: 17 }, { title: '17' }],
-  [{ title: { t: 's', v: 'Preža 3', f: '"Preža "&3' }, lat: { t: 'n', v: 46, f: '40+6' } }, { title: 'Preža 3', lat: 46 }],
+  [
+    { title: { t: 's', v: 'Preža 3', f: '"Preža "&3' }, lat: { t: 'n', v: 46, f: '40+6' } },
+    { title: 'Preža 3', lat: 46 },
+  ],
   [{ type: ' SKODA\u00a0' }, { type: 'damage' }],
   [{ type: 'povoz' }, { type: 'event', eventKind: 'roadkill' }],
   [{ species: 'divji\u00a0prašič' }, { speciesId: 'wild-boar' }],
@@ -60,7 +76,10 @@ test.each([
   [{ species: 'srnjak', ageClass: 'Drugo leto' }, { ageClass: 'secondYear' }],
   [{ species: 'Damjak - košuta' }, { speciesId: 'fallow-deer', sex: 'female' }],
   [{ species: '/' }, { speciesId: null, description: 'Čez žago' }],
-  [{ Spol: 'Ž', 'Teža (kg)': '18,5 kg' }, { sex: 'female', weightKg: 18.5 }],
+  [
+    { Spol: 'Ž', 'Teža (kg)': '18,5 kg' },
+    { sex: 'female', weightKg: 18.5 },
+  ],
   [{ 'Površina (m²)': '1\u00a0500' }, { areaSquareMeters: 1500 }],
 ])('reads %j', async (fields, expectedFields) => {
   expect(await readEntry(fields)).toMatchObject(expectedFields);
@@ -75,18 +94,22 @@ test.each(['srna', 'jelen', 'ozimec'])('infers no sex from the species %s', asyn
 test.each(['Los', 'lanščak', 'zajec', 'raca', 'ovca', 'Вук'])(
   'keeps the unknown or ambiguous species %s in the description',
   async species => {
-    expect(await readEntry({ species })).toMatchObject({ speciesId: null, description: `Čez žago\nSpecies: ${species}` });
+    expect(await readEntry({ species })).toMatchObject({
+      speciesId: null,
+      description: `Čez žago\nSpecies: ${species}`,
+    });
   },
 );
 
-test.each([GK_POINT, { gkE: '492.708', gkN: '86.741,3' }, { gkE: GK_POINT.gkN, gkN: GK_POINT.gkE }])(
-  'derives empty degrees from %j',
-  async gkFields => {
-    const { lat, lon } = await readEntry({ ...NO_DEGREES, ...gkFields });
-    expect(lat).toBeCloseTo(45.92483, 4);
-    expect(lon).toBeCloseTo(14.9012, 4);
-  },
-);
+test.each([
+  GK_POINT,
+  { gkE: '492.708', gkN: '86.741,3' },
+  { gkE: GK_POINT.gkN, gkN: GK_POINT.gkE },
+])('derives empty degrees from %j', async gkFields => {
+  const { lat, lon } = await readEntry({ ...NO_DEGREES, ...gkFields });
+  expect(lat).toBeCloseTo(45.92483, 4);
+  expect(lon).toBeCloseTo(14.9012, 4);
+});
 
 test.each([
   [{ date: '01/02/2027' }, 'ambiguousDate'],
@@ -99,6 +122,7 @@ test.each([
   [{ date: null }, 'missingValue'],
   [{ date: '1. 5. 2028' }, 'futureDate'],
   [{ date: JANUARY_7_SERIAL, ura: 6.3 }, 'invalidTime'],
+  [{ endsAt: '7. 1. 2027 6:00' }, 'endsBeforeStart'],
   [{ ura: '18:00' }, 'conflictingTimes'],
   [{ lat: 14.9012, lon: 45.92483 }, 'swappedDegrees'],
   [{ lat: 45.93, ...GK_POINT }, 'conflictingPositions'],
@@ -116,5 +140,8 @@ test.each([
   [{ areaSquareMeters: '2 ha' }, 'invalidValue'],
   [{ animalCount: 1.5 }, 'invalidValue'],
 ])('skips %j with reason %s', async (fields, reason) => {
-  expect(await parseRow(fields)).toMatchObject({ entries: [], skippedRows: [{ rowNumber: 2, reason }] });
+  expect(await parseRow(fields)).toMatchObject({
+    entries: [],
+    skippedRows: [{ rowNumber: 2, reason }],
+  });
 });

@@ -9,13 +9,23 @@ function buildKml(...placemarks) {
 
 test('imports a waypoint without a name or time', async () => {
   expect((await parseFile('<gpx><wpt lat="46,05" lon="14.5"/></gpx>')).entries).toEqual([
-    { type: 'facility', title: 'Point 1', description: '', speciesId: null, lat: 46.05, lon: 14.5, occurredAt: IMPORT_CONTEXT.now.toISOString() },
+    {
+      type: 'facility',
+      title: 'Point 1',
+      description: '',
+      speciesId: null,
+      lat: 46.05,
+      lon: 14.5,
+      occurredAt: IMPORT_CONTEXT.now.toISOString(),
+    },
   ]);
 });
 
 test('keeps a waypoint whose name and description are too long', async () => {
   const name = `${'a'.repeat(78)}🦌 preža`;
-  const { entries } = await parseFile(`<gpx><wpt lat="46" lon="15"><name>${name}</name><desc>${'b'.repeat(3000)}</desc></wpt></gpx>`);
+  const { entries } = await parseFile(
+    `<gpx><wpt lat="46" lon="15"><name>${name}</name><desc>${'b'.repeat(3000)}</desc></wpt></gpx>`,
+  );
   expect(entries[0].title).toBe(`${'a'.repeat(78)}…`);
   expect(entries[0].description).toHaveLength(2000);
   expect(entries[0].description).toContain(`${name}\nbbb`);
@@ -48,7 +58,9 @@ test.each([
   ['<b>Nova</b> lestev<br>sol &amp; koruza<script>run()</script>', 'Nova lestev\nsol & koruza'],
   ['razdalja <a 100 m\nveter', 'razdalja <a 100 m\nveter'],
 ])('converts the KML description %j to text', async (description, expectedText) => {
-  const { entries } = await parseFile(buildKml(`<description><![CDATA[${description}]]></description>${POINT}`));
+  const { entries } = await parseFile(
+    buildKml(`<description><![CDATA[${description}]]></description>${POINT}`),
+  );
   expect(entries[0].description).toBe(expectedText);
 });
 

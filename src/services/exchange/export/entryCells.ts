@@ -32,7 +32,9 @@ export function buildNumberCell(value: number | null | undefined, format?: strin
 }
 
 function buildGkCell(meters: number | null): OptionalCell {
-  return meters === null ? buildTextCell(NO_GK_TEXT) : buildNumberCell(Math.round(meters * 100) / 100, '0.0');
+  return meters === null
+    ? buildTextCell(NO_GK_TEXT)
+    : buildNumberCell(Math.round(meters * 100) / 100, '0.0');
 }
 
 function buildDateCell(instantMs: number): OptionalCell {

@@ -10,7 +10,20 @@ export const READING_PROGRESS_SHARE = 0.5;
 
 export type EntryCandidate = Partial<Record<keyof EntryContent, unknown>>;
 
+const TEXT_FIELDS = ['title', 'description', 'tagNumber', 'cropName'] as const;
+
+/** SQLite would cut a text off at its first NUL character. */
+function removeNulCharacters(candidate: EntryCandidate): void {
+  TEXT_FIELDS.forEach(field => {
+    const text = candidate[field];
+    if (typeof text === 'string' && text.includes('\0')) {
+      candidate[field] = text.split('\0').join('');
+    }
+  });
+}
+
 function validateEntry(candidate: EntryCandidate, now: Date): EntryContent {
+  removeNulCharacters(candidate);
   const result = entryContentSchema.safeParse(candidate);
   if (!result.success) {
     const [issue] = result.error.issues;
@@ -26,6 +39,9 @@ function validateEntry(candidate: EntryCandidate, now: Date): EntryContent {
   const entry = result.data;
   if (!isOccurrenceAllowed(entry, now)) {
     throw new RowRejection('futureDate');
+  }
+  if (entry.endsAt && entry.endsAt <= entry.occurredAt) {
+    throw new RowRejection('endsBeforeStart');
   }
   return entry;
 }

@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import { MAX_UNPACKED_BYTES } from '../limits';
+import { MAX_ARCHIVE_FILE_COUNT, MAX_UNPACKED_BYTES } from '../limits';
 import { ImportRefusal, runFileParser } from './importErrors';
 
 export interface Archive {
@@ -23,6 +23,9 @@ export function openArchive(bytes: Uint8Array): Archive {
   );
   if (unpackedByteCount > MAX_UNPACKED_BYTES) {
     throw new ImportRefusal('unpackedTooLarge');
+  }
+  if (paths.length > MAX_ARCHIVE_FILE_COUNT) {
+    throw new ImportRefusal('tooComplex');
   }
   return {
     paths,

@@ -9,7 +9,7 @@ import { fillMergedCells, hasContent, type Cell, type SheetRow, type Workbook } 
 
 /** The row capacity of an .xls sheet. It also bounds the repeated rows of an .ods sheet. */
 const MAX_READ_ROW_COUNT = 65_536;
-const ODS_PATHS = ['META-INF/manifest.xml', 'styles.xml', 'content.xml'];
+const ODS_PATHS = ['META-INF/manifest.xml', 'content.xml'];
 
 function convertCell(cell: CellObject | undefined): Cell {
   if (cell?.t === 'e') {
@@ -64,7 +64,9 @@ export function readXls(bytes: Uint8Array): Workbook {
 
 /** Repacks the parts uncompressed, because xlsx's own inflater has no size limit. */
 export function readOds(archive: Archive): Workbook {
-  const parts = Object.fromEntries(ODS_PATHS.filter(path => archive.paths.includes(path)).map(path => [path, archive.readFile(path)]));
+  const parts = Object.fromEntries(ODS_PATHS.map(path => [path, archive.readFile(path)]));
   checkOdsSize(convertToByteString(parts['content.xml']));
+  // xlsx requires this part, but logs errors for LibreOffice's default number formats in it.
+  parts['styles.xml'] = new Uint8Array();
   return convertWorkbook(readWorkbook(zipSync(parts, { level: 0 })));
 }

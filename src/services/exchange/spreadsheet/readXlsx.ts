@@ -2,7 +2,14 @@ import type { Archive } from '../import/openArchive';
 import { mapInChunks, scaleProgress, type ReportProgress } from '../progress';
 import { readXlsxRows } from './readXlsxRows';
 import { LIST_NAME_PROPERTY, type Sheet, type Workbook } from './workbook';
-import { decodeText, getAttribute, listStartTags, readMarkup, readRichText } from './xlsxMarkup';
+import {
+  decodeText,
+  getAttribute,
+  listStartTags,
+  readMarkup,
+  readRichText,
+  splitAtTags,
+} from './xlsxMarkup';
 
 export const WORKBOOK_PATH = 'xl/workbook.xml';
 
@@ -41,9 +48,7 @@ export async function readXlsx(
   const relationshipsMarkup = readMarkup(archive, RELATIONSHIPS_PATH);
   const [stringsPath] = getPartPaths(relationshipsMarkup, 'sharedStrings').values();
   const sharedStrings = await mapInChunks(
-    archive.paths.includes(stringsPath)
-      ? readMarkup(archive, stringsPath).split('<si').slice(1)
-      : [],
+    archive.paths.includes(stringsPath) ? splitAtTags(readMarkup(archive, stringsPath), 'si') : [],
     readRichText,
     scaleProgress(reportProgress, 0, STRINGS_PROGRESS_SHARE),
   );

@@ -8,16 +8,17 @@ import {
   type MergedRange,
   type SheetRow,
 } from './workbook';
-import { decodeText, getAttribute, listStartTags, readRichText } from './xlsxMarkup';
+import { decodeText, getAttribute, listStartTags, readRichText, splitAtTags } from './xlsxMarkup';
 
 const ROW_NUMBER = /^[^<>]*?\sr=["'](\d+)/;
 
+// The bounded repetitions keep a malformed start tag from causing quadratic backtracking.
+const CELL_START_TAG =
+  /<c\b(?=[^<>]*?\sr=["']([A-Z]+)|)(?:[^<>]{0,200}?\st=["'](\w+)["'])?[^<>/]{0,200}>\s*/;
+const CELL_CONTENT = /(<f\b[^<>]*>(?:[^<]*<\/f>)?\s*)?(?:<v\b[^<>]*>([^<]*)<\/v>)?/;
+
 /** Captures a cell's column letters, type, formula and value. Attributes may come in any order. */
-const CELL = new RegExp(
-  '<c\\b(?=[^<>]*?\\sr=["\']([A-Z]+)|)(?:[^<>]*?\\st=["\'](\\w+))?[^<>/]*>\\s*' +
-    '(<f\\b[^<>]*>(?:[^<]*</f>)?\\s*)?(?:<v\\b[^<>]*>([^<]*)</v>)?',
-  'g',
-);
+const CELL = new RegExp(CELL_START_TAG.source + CELL_CONTENT.source, 'g');
 
 function parseColumnIndex(letters: string): number {
   let columnNumber = 0;
@@ -96,8 +97,11 @@ export async function readXlsxRows(
   sharedStrings: readonly string[],
   reportProgress: ReportProgress,
 ): Promise<SheetRow[]> {
-  const rowMarkups = sheetMarkup.split('<row');
+  const rowMarkups = splitAtTags(sheetMarkup, 'row');
   const trailingMarkup = rowMarkups[rowMarkups.length - 1];
+  if (trailingMarkup === undefined) {
+    return [];
+  }
   if (!trailingMarkup.includes('</worksheet>')) {
     throw new ImportRefusal('damagedFile');
   }
@@ -118,7 +122,7 @@ export async function readXlsxRows(
     }
   }
 
-  await mapInChunks(rowMarkups.slice(1), readRow, reportProgress);
+  await mapInChunks(rowMarkups, readRow, reportProgress);
   fillMergedCells(
     rows,
     readMergedRanges(sheetMarkup.slice(sheetMarkup.lastIndexOf('</sheetData>'))),

@@ -1,12 +1,17 @@
 import type { ImportColumn, InstantColumns } from '../columns';
 import {
-  convertReadingToInstant,
   parseDateText,
   parseTimeText,
   parseUtcOffset,
   type DateReading,
 } from '../import/parseDateText';
-import { convertSerialToWallTime, DAY_MS, getLocalOffsetMs, MINUTE_MS } from '../wallTime';
+import {
+  convertSerialToWallTime,
+  convertWallTimeToLocalInstant,
+  DAY_MS,
+  getLocalOffsetMs,
+  MINUTE_MS,
+} from '../wallTime';
 import { readValue, rejectCell, type TableRow } from './tableRow';
 
 /** About 1927 to 2173. Other numbers, such as 2027 or 20270107, are not date cells. */
@@ -60,17 +65,35 @@ function readOffset(row: TableRow, column: ImportColumn): number | undefined {
     : (parseUtcOffset(String(value)) ?? rejectCell(row, column, 'invalidValue'));
 }
 
-function resolveInstant(wallTimeMs: number, offsetMs: number, exportedMs: number): number {
+/** True when the device's time zone has `offsetMs` only in the other half of the year. */
+function isOtherSeasonOffset(instantMs: number, offsetMs: number): boolean {
+  const year = new Date(instantMs).getUTCFullYear();
+  return (
+    getLocalOffsetMs(instantMs) !== offsetMs &&
+    [Date.UTC(year, 0), Date.UTC(year, 6)].map(getLocalOffsetMs).includes(offsetMs)
+  );
+}
+
+function applyOffsetColumn(row: TableRow, columns: InstantColumns, wallTimeMs: number): number {
+  const offsetMs = readOffset(row, columns.utcOffset);
+  if (offsetMs === undefined) {
+    return convertWallTimeToLocalInstant(wallTimeMs);
+  }
   const instantMs = wallTimeMs - offsetMs;
+  const exportedMs = Number(readValue(row, columns.exportedInstant));
   // Saving a sheet as CSV drops the seconds that its date format hides.
   const isUnedited = exportedMs - instantMs > -1000 && exportedMs - instantMs < MINUTE_MS;
   if (isUnedited) {
     return exportedMs;
   }
-  // The date of a row exported in this time zone was moved across a clock change.
-  const isOffsetStale =
-    getLocalOffsetMs(exportedMs) === offsetMs && getLocalOffsetMs(instantMs) !== offsetMs;
-  return isOffsetStale ? convertReadingToInstant({ wallTimeMs }) : instantMs;
+  if (!isOtherSeasonOffset(instantMs, offsetMs)) {
+    return instantMs;
+  }
+  // In a row exported here, the date was moved across a clock change. In any other row the offset
+  // may be stale as well, or belong to a neighbouring time zone.
+  return getLocalOffsetMs(exportedMs) === offsetMs
+    ? convertWallTimeToLocalInstant(wallTimeMs)
+    : rejectCell(row, columns.utcOffset, 'conflictingOffset');
 }
 
 /** Returns an ISO instant, or undefined when the date cell is empty. */
@@ -79,15 +102,8 @@ export function readInstant(row: TableRow, columns: InstantColumns): string | un
   if (!date) {
     return undefined;
   }
-  const reading = columns.wallTime === 'date' ? addTimeColumn(row, date) : date;
-  const offsetMs = reading.offsetMs === undefined ? readOffset(row, columns.utcOffset) : undefined;
+  const { wallTimeMs, offsetMs } = columns.wallTime === 'date' ? addTimeColumn(row, date) : date;
   const instantMs =
-    offsetMs === undefined
-      ? convertReadingToInstant(reading)
-      : resolveInstant(
-          reading.wallTimeMs,
-          offsetMs,
-          Number(readValue(row, columns.exportedInstant)),
-        );
+    offsetMs === undefined ? applyOffsetColumn(row, columns, wallTimeMs) : wallTimeMs - offsetMs;
   return new Date(instantMs).toISOString();
 }

@@ -74,7 +74,8 @@ export function readPosition(row: TableRow): GeoPoint {
     const hasGkValue = (readValue(row, 'gkE') ?? readValue(row, 'gkN')) !== undefined;
     throw new RowRejection(hasGkValue ? 'invalidGk' : 'missingPosition');
   }
-  const isExportedAbroad = !gkPoint && readText(row, 'gkE') === NO_GK_TEXT && readValue(row, 'exportedDate') !== undefined;
+  const isExportedAbroad =
+    !gkPoint && readText(row, 'gkE') === NO_GK_TEXT && readValue(row, 'exportedDate') !== undefined;
   if (isExportedAbroad) {
     return point;
   }

@@ -1,6 +1,7 @@
 /* global globalThis, print */
 // Gives the Hermes command line the globals that the app has on a phone, and no others. Intl is the
-// exception: a phone implements its classes with OS libraries, and it stays empty here.
+// exception: a phone implements it with OS libraries, and here it has only an unlocalized
+// NumberFormat, which the plural rules need.
 
 // Built into the Hermes release that React Native ships.
 import 'core-js/modules/es.array.at';
@@ -13,7 +14,13 @@ import { AbortController, AbortSignal } from 'abort-controller/dist/abort-contro
 
 const UNPAIRED_SURROGATE = /[\ud800-\udbff][\udc00-\udfff]|([\ud800-\udfff])/g;
 
-globalThis.Intl = {};
+globalThis.Intl = {
+  NumberFormat: class NumberFormat {
+    format(value) {
+      return String(value);
+    }
+  },
+};
 globalThis.TextEncoder = class TextEncoder {
   encode(text = '') {
     const wellFormedText = text.replace(UNPAIRED_SURROGATE, (match, surrogate) =>

@@ -24,7 +24,7 @@ export function AreaStatusText({ area }: { area: OfflineArea }): ReactElement {
     <AppText variant="caption" color={STATUS_COLORS[status]} isTabular>
       {t(`offline.statuses.${status}`, {
         percent: area.progressPercent,
-        size: formatByteSize(area.sizeBytes),
+        size: formatByteSize(area.sizeBytes).replace(' ', '\u00a0'),
         date: formatDate(area.updatedAt),
       })}
     </AppText>

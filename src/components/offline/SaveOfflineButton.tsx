@@ -24,7 +24,7 @@ export function SaveOfflineButton({
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { data: areas = [] } = useOfflineAreas();
   const area = areas.filter(({ groundCode }) => groundCode === ground.groundCode).pop();
-  const canSave = !area || (area.partNumber !== null && area.status === 'complete');
+  const canSave = !area || (area.partNumber !== null && area.status !== 'downloading');
   return (
     <>
       {area && <AreaRow key={area.id} area={area} title={t('offline.areaTitle')} />}

@@ -14,7 +14,7 @@ export const offline = {
     },
   },
   shortCredit: 'GURS, CC BY 4.0',
-  save: 'Shrani za rabo brez povezave',
+  save: 'Shrani v telefon',
   saveAnotherPart: 'Shrani še en del',
   groundMessage: 'Ortofoto lovišča {{name}} ostane v telefonu in je viden tudi brez signala.',
   partMessage:
@@ -59,7 +59,7 @@ export const offline = {
   },
   sectionTitle: 'Shranjeni zemljevidi',
   emptyTitle: 'Ni shranjenih območij',
-  emptyMessage: 'Na zemljevidu se dotaknite lovišča in izberite »Shrani za rabo brez povezave«.',
+  emptyMessage: 'Na zemljevidu se dotaknite lovišča in izberite »Shrani v telefon«.',
   cache: {
     title: 'Predpomnilnik',
     size: 'Zasedeno: {{size}}',

@@ -1,5 +1,6 @@
 import { CommonActions, usePreventRemove } from '@react-navigation/native';
 import { Suspense, useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../components/common/EmptyState';
@@ -39,6 +40,11 @@ export default function CameraScreen({
     }
   }, [capturedItem, editorRouteKey, navigation]);
 
+  function handleCameraError(): void {
+    setCameraStatus('failed');
+    stopRecording();
+  }
+
   if (cameraStatus === 'failed' && !isCapturing) {
     return (
       <Screen title={title} navigationButton="close">
@@ -70,18 +76,17 @@ export default function CameraScreen({
       }
     >
       <View style={StyleSheet.absoluteFill}>
-        <Suspense>
-          <CameraView
-            ref={cameraRef}
-            mode={kind}
-            isActive={isVisible || isCapturing}
-            onReady={() => setCameraStatus('ready')}
-            onError={() => {
-              setCameraStatus('failed');
-              stopRecording();
-            }}
-          />
-        </Suspense>
+        <ErrorBoundary fallback={null} onError={handleCameraError}>
+          <Suspense>
+            <CameraView
+              ref={cameraRef}
+              mode={kind}
+              isActive={isVisible || isCapturing}
+              onReady={() => setCameraStatus('ready')}
+              onError={handleCameraError}
+            />
+          </Suspense>
+        </ErrorBoundary>
       </View>
       {cameraStatus === 'starting' && <LoadingState />}
       {kind === 'video' && <RecordingTimer startedAt={recordingStartedAt} />}

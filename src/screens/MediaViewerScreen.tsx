@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
@@ -6,6 +6,7 @@ import { Screen } from '../components/common/Screen';
 import { MediaContent } from '../components/media/MediaContent';
 import { MediaPager } from '../components/media/MediaPager';
 import { ShareLocationDialog } from '../components/media/ShareLocationDialog';
+import { ZoomableView } from '../components/media/ZoomableView';
 import { useEntrySharing } from '../hooks/media/useEntrySharing';
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -17,6 +18,7 @@ export default function MediaViewerScreen({
   const [index, setIndex] = useState(initialIndex);
   const item = items[index];
   const { startSharing, isSharing, locationPrompt } = useEntrySharing(entry, item);
+  const ContentFrame = item.kind === 'photo' ? ZoomableView : Fragment;
 
   return (
     <Screen
@@ -33,18 +35,19 @@ export default function MediaViewerScreen({
         </>
       }
     >
-      <MediaContent
-        key={item.id}
-        item={item}
-        variant="player"
-        errorState={
-          <EmptyState
-            icon="image-broken-variant"
-            title={t(`media.${item.kind}.unreadable`)}
-            message={t('media.unreadableMessage')}
-          />
-        }
-      />
+      <ContentFrame key={item.id}>
+        <MediaContent
+          item={item}
+          variant="player"
+          errorState={
+            <EmptyState
+              icon="image-broken-variant"
+              title={t(`media.${item.kind}.unreadable`)}
+              message={t('media.unreadableMessage')}
+            />
+          }
+        />
+      </ContentFrame>
       {locationPrompt && <ShareLocationDialog {...locationPrompt} />}
     </Screen>
   );

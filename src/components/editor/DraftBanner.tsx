@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTitleSuggestion } from '../../hooks/editor/useTitleSuggestion';
+import { useEntryTitle } from '../../hooks/editor/useEntryTitle';
 import type { EditorSession } from '../../services/editor/loadEditorSession';
 import { Banner } from '../common/Banner';
 
@@ -9,7 +9,7 @@ import { Banner } from '../common/Banner';
 export function DraftBanner({ session }: { session: EditorSession }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getSuggestedTitle = useTitleSuggestion();
+  const getEntryTitle = useEntryTitle();
 
   if (session.isResumedDraft) {
     return <Banner tone="info" icon="history" message={t('editor.draftRestored')} />;
@@ -22,7 +22,7 @@ export function DraftBanner({ session }: { session: EditorSession }): ReactEleme
     <Banner
       tone="info"
       icon="history"
-      message={t('editor.unsavedDraft', { title: form.title.trim() || getSuggestedTitle(form) })}
+      message={t('editor.unsavedDraft', { title: getEntryTitle(form) })}
       action={{
         label: t('editor.resumeDraft'),
         onPress: () => navigation.dispatch(StackActions.replace('EntryEditor', { entryId })),

@@ -34,6 +34,14 @@ export function MediaSection({ savedMedia }: { savedMedia: readonly MediaItem[] 
   return (
     <Section title={t('editor.fields.media')}>
       <Row isWrapping>
+        {MEDIA_KINDS.map(kind => (
+          <CaptureTile
+            key={kind}
+            kind={kind}
+            isDisabled={permissions.isCaptureDisabled(kind)}
+            onPress={async () => (await permissions.requestCaptureAccess(kind)) && openCamera(kind)}
+          />
+        ))}
         {items.map((item, index) => (
           <View key={item.id}>
             <MediaThumbnail item={item} index={index} onPress={() => openViewer(index)} />
@@ -47,14 +55,6 @@ export function MediaSection({ savedMedia }: { savedMedia: readonly MediaItem[] 
               </View>
             </Touchable>
           </View>
-        ))}
-        {MEDIA_KINDS.map(kind => (
-          <CaptureTile
-            key={kind}
-            kind={kind}
-            isDisabled={permissions.isCaptureDisabled(kind)}
-            onPress={async () => (await permissions.requestCaptureAccess(kind)) && openCamera(kind)}
-          />
         ))}
       </Row>
       {isDenied && <PermissionBanner message={t(`media.denied.${deviceName}`)} />}

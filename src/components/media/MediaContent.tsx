@@ -32,7 +32,8 @@ export function MediaContent({
   }
   return item.kind === 'photo' ? (
     <Image
-      alt={t('media.photo.name')}
+      accessible={variant === 'player'}
+      aria-label={t('media.photo.name')}
       source={{ uri }}
       resizeMode={variant === 'thumbnail' ? 'cover' : 'contain'}
       resizeMethod="resize"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../context/PlatformContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { loadUnsavedDrafts, type EntryDraft } from '../../services/editor/entryDrafts';
-import { useTitleSuggestion } from './useTitleSuggestion';
+import { useEntryTitle } from './useEntryTitle';
 
 /** Offers the latest unsaved draft at each start, until the user saves or discards it. */
 export function useDraftRecovery(): void {
@@ -12,11 +12,11 @@ export function useDraftRecovery(): void {
   const platform = usePlatform();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const getSuggestedTitle = useTitleSuggestion();
+  const getEntryTitle = useEntryTitle();
 
   const offerDraft = useEffectEvent(({ entryId, form }: EntryDraft) =>
     showSnackbar({
-      message: t('editor.unsavedDraft', { title: form.title.trim() || getSuggestedTitle(form) }),
+      message: t('editor.unsavedDraft', { title: getEntryTitle(form) }),
       action: {
         label: t('editor.resumeDraft'),
         onPress: () => navigation.dispatch(StackActions.push('EntryEditor', { entryId })),

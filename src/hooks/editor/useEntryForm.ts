@@ -5,19 +5,19 @@ import type { EntryForm } from '../../services/editor/entryForm';
 import type { EditorSession } from '../../services/editor/loadEditorSession';
 import { validateEntryForm } from '../../services/editor/validateEntryForm';
 import type { EntryContent } from '../../types/entry';
-import { useTitleSuggestion } from './useTitleSuggestion';
+import { useEntryTitle } from './useEntryTitle';
 
 export type EntryFormMethods = UseFormReturn<EntryForm, unknown, EntryContent>;
 
 export function useEntryForm({ initialForm, savedEntry }: EditorSession): EntryFormMethods {
   const { clock } = usePlatform();
-  const getSuggestedTitle = useTitleSuggestion();
+  const getEntryTitle = useEntryTitle();
   const formMethods = useForm<EntryForm, unknown, EntryContent>({
     defaultValues: initialForm,
     resolver(form) {
       const { content, errors } = validateEntryForm(form, {
         savedEntry,
-        suggestedTitle: getSuggestedTitle(form),
+        suggestedTitle: getEntryTitle(form),
         now: clock.now(),
       });
       const fieldErrors = Object.entries(errors).map(([name, type]) => [name, { type }]);

@@ -7,7 +7,7 @@ import type { EntryForm } from '../../services/editor/entryForm';
 import { resolvePosition } from '../../services/editor/locationInput';
 import { deleteCaptures, type MediaItem } from '../../services/media/mediaFiles';
 import { useEntryField } from './useEntryField';
-import { useTitleSuggestion } from './useTitleSuggestion';
+import { useEntryTitle } from './useEntryTitle';
 
 type EditorScreenProps = StackScreenProps<'EntryEditor'>;
 
@@ -24,7 +24,7 @@ export function useFormMedia(savedMedia: readonly MediaItem[]): FormMedia {
   const navigation = useNavigation<EditorScreenProps['navigation']>();
   const route = useRoute<EditorScreenProps['route']>();
   const { getValues, setValue } = useFormContext<EntryForm>();
-  const getSuggestedTitle = useTitleSuggestion();
+  const getEntryTitle = useEntryTitle();
   const capturedMedia = useEntryField('capturedMedia').value;
   const removedMediaIds = useEntryField('removedMediaIds').value;
   const items = [...savedMedia.filter(({ id }) => !removedMediaIds.includes(id)), ...capturedMedia];
@@ -44,7 +44,7 @@ export function useFormMedia(savedMedia: readonly MediaItem[]): FormMedia {
     openViewer(initialIndex) {
       const form = getValues();
       const { lat = null, lon = null } = resolvePosition(form.location) ?? {};
-      const title = form.title.trim() || getSuggestedTitle(form);
+      const title = getEntryTitle(form);
       const entry = { title, speciesId: form.speciesId, occurredAt: form.occurredAt, lat, lon };
       navigation.navigate('MediaViewer', { entry, items, initialIndex });
     },

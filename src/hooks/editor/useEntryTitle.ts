@@ -5,10 +5,12 @@ import type { EntryForm } from '../../services/editor/entryForm';
 import { suggestTitle } from '../../services/editor/suggestTitle';
 import { useLanguage } from '../common/useLanguage';
 
-/** Returns a function that gives the title under which a form with a blank title is saved. */
-export function useTitleSuggestion(): (form: EntryForm) => string {
+/** Returns a function that gives the typed title of a form, or else the suggested one. */
+export function useEntryTitle(): (form: EntryForm) => string {
   const { t } = useTranslation();
   const { referenceContent } = usePlatform();
   const language = useLanguage();
-  return form => suggestTitle(form, getAnimalSelection(referenceContent, form, null), language, t);
+  return form =>
+    form.title.trim() ||
+    suggestTitle(form, getAnimalSelection(referenceContent, form, null), language, t);
 }

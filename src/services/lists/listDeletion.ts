@@ -6,7 +6,8 @@ import {
   type StorageServices,
 } from '../entries/fileDeletions';
 
-const LIST_MEDIA_SQL = 'FROM media WHERE entryId IN (SELECT id FROM entries WHERE listId = ?)';
+const LIST_MEDIA_SQL =
+  'FROM media WHERE EXISTS (SELECT 1 FROM entries WHERE entries.id = media.entryId AND listId = ?)';
 
 interface ListContentCounts {
   entryCount: number;

@@ -39,7 +39,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       description TEXT NOT NULL
     )`,
     'CREATE INDEX entriesByList ON entries (listId, occurredAt, id)',
-    'CREATE INDEX entriesByType ON entries (type, occurredAt, id)',
+    'CREATE INDEX entriesByType ON entries (type, occurredAt, id, listId)',
     'CREATE INDEX entriesByDate ON entries (occurredAt, id)',
     'CREATE INDEX entriesByPosition ON entries (lat, lon, listId)',
     `CREATE TRIGGER requireEntryList BEFORE INSERT ON entries

@@ -12,7 +12,7 @@ export const IMPORT_CONTEXT = {
   reportProgress: () => {},
 };
 
-export const VALID_ROW = {
+const VALID_ROW = {
   title: 'Pri potoku',
   type: 'harvest',
   species: 'Roe deer',

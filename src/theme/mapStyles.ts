@@ -9,13 +9,19 @@ export const baseMapColors = {
   water: '#1B3440',
 } as const;
 
-export const mapShapeStyles = {
-  boundary: { strokeColor: colors.headingText, strokeWidth: 1.5, fillColor: colors.transparent },
-  highlightedGround: {
-    strokeColor: colors.accent,
-    strokeWidth: 3,
-    fillColor: 'rgba(110, 180, 90, 0.16)',
+export const boundaryStyles = {
+  overBaseMap: {
+    regular: { strokeColor: colors.headingText, strokeWidth: 1.5, fillColor: colors.transparent },
+    highlighted: { strokeColor: colors.accent, strokeWidth: 3, fillColor: 'rgba(110, 180, 90, 0.16)' },
   },
+  // On imagery, a tan line looks like a road and a fill hides detail.
+  overTiles: {
+    regular: { strokeColor: '#FF6B35', strokeWidth: 2, fillColor: colors.transparent },
+    highlighted: { strokeColor: colors.accent, strokeWidth: 4, fillColor: colors.transparent },
+  },
+} as const;
+
+export const mapShapeStyles = {
   accuracy: {
     strokeColor: colors.statusInfo,
     strokeWidth: 1,

@@ -34,6 +34,14 @@ export function subscribeToPresses(
     }
   }
 
+  // The end of a held touch would otherwise click whatever the long press has opened.
+  function suppressClick(event: TouchEvent): void {
+    if (hasLongPressed && event.cancelable) {
+      event.preventDefault();
+    }
+  }
+
+  map.getContainer().addEventListener('touchend', suppressClick, listenerOptions);
   map.getContainer().addEventListener('pointerdown', startPress, listenerOptions);
   window.addEventListener('pointerup', cancelLongPress, listenerOptions);
   window.addEventListener('pointercancel', cancelLongPress, listenerOptions);

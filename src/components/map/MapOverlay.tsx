@@ -12,7 +12,7 @@ import { PositionLabel } from './PositionLabel';
 /** Google's logo is in the bottom left corner, and its terms forbid covering it. */
 const LOGO_SIZE = { width: 80, height: 30 };
 /** A map that a panel has shortened keeps only the controls that fit. */
-const MIN_MAP_HEIGHTS = { positionLabel: 190, mainAction: 240, zoomButtons: 310 };
+const MIN_MAP_HEIGHTS = { topButtons: 160, positionLabel: 190, mainAction: 240, zoomButtons: 310 };
 
 export interface MapOverlayProps {
   controller: MapController;
@@ -40,14 +40,14 @@ export function MapOverlay({
         <View style={styles.label}>
           {mapHeight >= MIN_MAP_HEIGHTS.positionLabel && <PositionLabel {...controller.location} />}
         </View>
-        <View style={styles.buttons}>
+        {mapHeight >= MIN_MAP_HEIGHTS.topButtons && (<View style={styles.buttons}>
           <MapButton
             icon="layers-outline"
             label={t('map.layers.title')}
             onPress={() => setIsLayerSheetOpen(true)}
           />
           <LocateButton controller={controller} />
-        </View>
+        </View>)}
       </View>
       <View style={[styles.row, styles.bottomRow]}>
         <View style={styles.buttons}>

@@ -1,43 +1,44 @@
 import { useMemo } from 'react';
 import type { MapPolygon, MapViewport } from '../../platform/map';
 import type { MapLayers } from '../../services/map/mapLayers';
-import { mapShapeStyles } from '../../theme/mapStyles';
-import type { BoundaryShape } from '../../types/ground';
+import { boundaryStyles } from '../../theme/mapStyles';
+import type { BoundaryPolygon, BoundaryShape } from '../../types/ground';
 import { useGroundShapes } from '../grounds/useGroundShapes';
 
-// A polygon that keeps its identity is not sent to the native map again after a pan.
-const polygonsByShape = new WeakMap<BoundaryShape, MapPolygon[]>();
-
-function getPolygons(shape: BoundaryShape): MapPolygon[] {
-  const polygons =
-    polygonsByShape.get(shape) ??
-    shape.polygons.map(polygon => ({ ...polygon, ...mapShapeStyles.boundary }));
-  polygonsByShape.set(shape, polygons);
-  return polygons;
+/** Memoizes by shape: a polygon that keeps its identity is not rendered again after a pan. */
+function createPolygonBuilder(
+  style: Omit<MapPolygon, keyof BoundaryPolygon>,
+  idPrefix: string,
+): (shape: BoundaryShape) => MapPolygon[] {
+  const polygonsByShape = new WeakMap<BoundaryShape, MapPolygon[]>();
+  return shape => {
+    const polygons =
+      polygonsByShape.get(shape) ??
+      shape.polygons.map(polygon => ({ ...polygon, ...style, id: `${idPrefix}:${polygon.id}` }));
+    polygonsByShape.set(shape, polygons);
+    return polygons;
+  };
 }
 
-/** The highlighted ground is drawn even without `showsBoundaries`, and does not tint tile layers. */
+/** The highlighted ground is drawn even without `showsBoundaries`. */
 export function useBoundaryPolygons(
   viewport: MapViewport | null,
   { showsBoundaries, tileLayerIds }: MapLayers,
   highlightedGroundCode: string | undefined,
 ): MapPolygon[] {
   const shapes = useGroundShapes(showsBoundaries || highlightedGroundCode ? viewport : null);
-  const hasTiles = tileLayerIds.length > 0;
-  return useMemo(
-    () =>
-      shapes.flatMap(shape => {
-        if (shape.kind === 'ground' && shape.code === highlightedGroundCode) {
-          return shape.polygons.map(polygon => ({
-            ...polygon,
-            ...mapShapeStyles.highlightedGround,
-            ...(hasTiles && { fillColor: mapShapeStyles.boundary.fillColor }),
-            id: `highlighted:${polygon.id}`,
-            isRaised: true,
-          }));
-        }
-        return showsBoundaries ? getPolygons(shape) : [];
-      }),
-    [shapes, showsBoundaries, hasTiles, highlightedGroundCode],
+  const styles = tileLayerIds.length > 0 ? boundaryStyles.overTiles : boundaryStyles.overBaseMap;
+  const [buildRegularPolygons, buildHighlightedPolygons] = useMemo(
+    () => [
+      createPolygonBuilder(styles.regular, 'boundary'),
+      createPolygonBuilder({ ...styles.highlighted, isRaised: true }, 'highlighted'),
+    ],
+    [styles],
   );
+  return shapes.flatMap(shape => {
+    if (shape.kind === 'ground' && shape.code === highlightedGroundCode) {
+      return buildHighlightedPolygons(shape);
+    }
+    return showsBoundaries ? buildRegularPolygons(shape) : [];
+  });
 }

@@ -12,7 +12,11 @@ export const baseMapColors = {
 export const boundaryStyles = {
   overBaseMap: {
     regular: { strokeColor: colors.headingText, strokeWidth: 1.5, fillColor: colors.transparent },
-    highlighted: { strokeColor: colors.accent, strokeWidth: 3, fillColor: 'rgba(110, 180, 90, 0.16)' },
+    highlighted: {
+      strokeColor: colors.accent,
+      strokeWidth: 3,
+      fillColor: 'rgba(110, 180, 90, 0.16)',
+    },
   },
   // On imagery, a tan line looks like a road and a fill hides detail.
   overTiles: {

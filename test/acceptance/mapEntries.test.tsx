@@ -3,7 +3,14 @@ import { createFakePlatform } from '../fakes/createFakePlatform';
 import { seedList } from '../support/factories';
 import { getMapState, longPressMap, moveMap, openMapTab, pressMap } from '../support/mapActions';
 import { measureCoordinateSpread } from '../support/measureCoordinateSpread';
-import { enterText, pressButton, pressControl, renderApp, restartApp, updateDevice } from '../support/renderApp';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  updateDevice,
+} from '../support/renderApp';
 
 const CENTER = { lat: 45.926, lon: 14.902 };
 const DISTANT_CENTER = { lat: 46.05, lon: 14.5 };

@@ -7,5 +7,10 @@ test('GPS updates, also across a boundary, render no polygon and no entry marker
   await seedList(platform.database, 'Log', [{}, {}, { lat: 46 }]);
   const counts = await countGpsRenders(platform, 3);
   expect(counts.circleRenderCount).toBeGreaterThanOrEqual(3);
-  expect(counts).toMatchObject({ polygonCount: 3, markerCount: 3, polygonRenderCount: 0, entryMarkerRenderCount: 0 });
+  expect(counts).toMatchObject({
+    polygonCount: 3,
+    markerCount: 3,
+    polygonRenderCount: 0,
+    entryMarkerRenderCount: 0,
+  });
 });

@@ -16,7 +16,8 @@ async function openMap(device = {}) {
 }
 
 test('acceptance check 3: an entry from a long press is on the map and in Lists after a reload', async () => {
-  const { page, titleField, getButton, pressButton, openTab, openDrawerItem, waitForText } = await openMap();
+  const { page, titleField, getButton, pressButton, openTab, openDrawerItem, waitForText } =
+    await openMap();
   await page.mouse.move(PRESS_POSITION.x, PRESS_POSITION.y);
   await page.mouse.down();
   await titleField.waitFor();
@@ -25,7 +26,9 @@ test('acceptance check 3: an entry from a long press is on the map and in Lists 
   await pressButton('Save');
   await getButton('Hide 3').waitFor();
   const { x, y, width, height } = await getButton('Hide 3').boundingBox();
-  expect(Math.hypot(x + width / 2 - PRESS_POSITION.x, y + height / 2 - PRESS_POSITION.y)).toBeLessThan(3);
+  expect(
+    Math.hypot(x + width / 2 - PRESS_POSITION.x, y + height / 2 - PRESS_POSITION.y),
+  ).toBeLessThan(3);
 
   await page.reload();
   await openTab('Map');
@@ -41,7 +44,10 @@ test('acceptance check 3: an entry from a long press is on the map and in Lists 
 test('a held touch and a right click each open one editor', async () => {
   const { page, map, titleField, getButton, pressButton } = await openMap();
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [PRESS_POSITION] });
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [PRESS_POSITION],
+  });
   await titleField.waitFor();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await titleField.fill('Hide 1');
@@ -63,7 +69,9 @@ test('acceptance check 12: with location denied, "Locate me" offers the settings
 
 test('"Locate me" names the ground, and a tap on the position opens it', async () => {
   const [ground] = (await loadPreviewGrounds(process.env.PREVIEW_URL)).grounds;
-  const { map, pressButton, waitForText } = await openMap({ position: { ...ground.labelPoint, accuracyMeters: 6 } });
+  const { map, pressButton, waitForText } = await openMap({
+    position: { ...ground.labelPoint, accuracyMeters: 6 },
+  });
   await pressButton('Locate me');
   await waitForText(`${ground.name} · ${ground.groundCode}`);
   await map.click();

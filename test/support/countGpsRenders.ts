@@ -23,13 +23,17 @@ export async function countGpsRenders(platform: FakePlatform, updateCount: numbe
 
   [Circle, Marker, Polygon].forEach(component => component.mockClear());
   for (let stepCount = 1; stepCount <= updateCount; stepCount += 1) {
-    await updateDevice(platform, { position: { ...position, lon: position.lon + stepCount * 0.01 } });
+    await updateDevice(platform, {
+      position: { ...position, lon: position.lon + stepCount * 0.01 },
+    });
   }
   return {
     polygonCount,
     markerCount: screen.getAllByTestId('Marker').length,
     circleRenderCount: Circle.mock.calls.length,
     polygonRenderCount: Polygon.mock.calls.length,
-    entryMarkerRenderCount: Marker.mock.calls.filter(([props]) => props.identifier !== 'ownPosition').length,
+    entryMarkerRenderCount: Marker.mock.calls.filter(
+      ([props]) => props.identifier !== 'ownPosition',
+    ).length,
   };
 }

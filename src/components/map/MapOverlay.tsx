@@ -40,14 +40,16 @@ export function MapOverlay({
         <View style={styles.label}>
           {mapHeight >= MIN_MAP_HEIGHTS.positionLabel && <PositionLabel {...controller.location} />}
         </View>
-        {mapHeight >= MIN_MAP_HEIGHTS.topButtons && (<View style={styles.buttons}>
-          <MapButton
-            icon="layers-outline"
-            label={t('map.layers.title')}
-            onPress={() => setIsLayerSheetOpen(true)}
-          />
-          <LocateButton controller={controller} />
-        </View>)}
+        {mapHeight >= MIN_MAP_HEIGHTS.topButtons && (
+          <View style={styles.buttons}>
+            <MapButton
+              icon="layers-outline"
+              label={t('map.layers.title')}
+              onPress={() => setIsLayerSheetOpen(true)}
+            />
+            <LocateButton controller={controller} />
+          </View>
+        )}
       </View>
       <View style={[styles.row, styles.bottomRow]}>
         <View style={styles.buttons}>

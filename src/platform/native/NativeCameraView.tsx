@@ -7,8 +7,8 @@ import type { CameraViewProps, VideoRecording } from '../camera';
 const VIDEO_BITS_PER_SECOND = 6_000_000;
 
 function startRecorder(recorder: Recorder): Promise<VideoRecording> {
-  async function stop(): Promise<void> {
-    // `stopRecording` throws after the duration limit has ended the recording.
+  async function stopRecording(): Promise<void> {
+    // The recorder throws after the duration limit has ended the recording.
     if (recorder.isRecording) {
       await recorder.stopRecording();
     }
@@ -17,7 +17,7 @@ function startRecorder(recorder: Recorder): Promise<VideoRecording> {
     const filePath: Promise<string> = new Promise((onFinished, onRecordingError) => {
       recorder
         .startRecording(onFinished, onRecordingError)
-        .then(() => onStarted({ stop, filePath }), onStartError);
+        .then(() => onStarted({ stop: stopRecording, filePath }), onStartError);
     });
   });
 }

@@ -2,6 +2,7 @@ import { DOMParser, onErrorStopParsing, type Element } from '@xmldom/xmldom';
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { PROJECT_DIRECTORY } from '../runProcess';
 
 export const APPLICATION_ID = 'si.zalaz.app';
@@ -30,5 +31,5 @@ export function assertFileContains(relativePath: string, expectedTexts: readonly
 
 export function assertValue(name: string, actual: unknown, expected: unknown): void {
   const message = `${name} must be ${JSON.stringify(expected)}, received ${JSON.stringify(actual)}`;
-  assert.deepEqual(actual, expected, message);
+  assert(isDeepStrictEqual(actual, expected), message);
 }

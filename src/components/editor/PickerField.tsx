@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
@@ -41,8 +41,12 @@ export function PickerField({
         }}
         style={styles.button}
       >
-        {typeof icon === 'string' ? <Icon name={icon} size={20} color="hintText" /> : icon}
-        <AppText color={text ? 'bodyText' : 'hintText'} numberOfLines={2} style={styles.text}>
+        {typeof icon === 'string' ? (
+          <Icon name={icon} size={20} color="hintText" />
+        ) : (
+          <View>{icon}</View>
+        )}
+        <AppText color={text ? 'bodyText' : 'hintText'} style={styles.text}>
           {displayedText}
         </AppText>
       </Touchable>

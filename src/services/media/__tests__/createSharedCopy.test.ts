@@ -15,7 +15,8 @@ async function shareFile(kind, localPath, bytes, point) {
 
 test('the copy of a photo keeps its orientation and gains the time and position', async () => {
   const cameraExif = piexif.dump({ '0th': { [ImageIFD.Orientation]: 6 } });
-  const jpeg = piexif.insert(cameraExif, Buffer.from(JPEG_BYTES).toString('latin1'));
+  const imageData = 'abcdefg'.repeat(100_000);
+  const jpeg = piexif.insert(cameraExif, Buffer.from(JPEG_BYTES).toString('latin1') + imageData);
   const { path, text } = await shareFile('photo', 'media/a.jpg', Buffer.from(jpeg, 'latin1'), {
     lat: 46.5,
     lon: -14.25,

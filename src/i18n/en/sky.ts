@@ -1,1 +1,25 @@
-export const sky = {};
+export const sky = {
+  title: 'Sun and moon',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  backToToday: 'Back to today',
+  events: {
+    civilDawn: 'Dawn',
+    sunrise: 'Sunrise',
+    sunset: 'Sunset',
+    civilDusk: 'Dusk',
+    moonrise: 'Moonrise',
+    moonset: 'Moonset',
+  },
+  illumination: '{{percent}} % lit',
+  phases: {
+    newMoon: 'New moon',
+    waxingCrescent: 'Waxing crescent',
+    firstQuarter: 'First quarter',
+    waxingGibbous: 'Waxing gibbous',
+    fullMoon: 'Full moon',
+    waningGibbous: 'Waning gibbous',
+    lastQuarter: 'Last quarter',
+    waningCrescent: 'Waning crescent',
+  },
+};

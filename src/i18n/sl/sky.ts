@@ -1,1 +1,25 @@
-export const sky = {};
+export const sky = {
+  title: 'Sonce in luna',
+  previousDay: 'Prejšnji dan',
+  nextDay: 'Naslednji dan',
+  backToToday: 'Nazaj na danes',
+  events: {
+    civilDawn: 'Zora',
+    sunrise: 'Vzhod',
+    sunset: 'Zahod',
+    civilDusk: 'Mrak',
+    moonrise: 'Lunin vzhod',
+    moonset: 'Lunin zahod',
+  },
+  illumination: 'osvetljenost {{percent}} %',
+  phases: {
+    newMoon: 'Mlaj',
+    waxingCrescent: 'Rastoči srp',
+    firstQuarter: 'Prvi krajec',
+    waxingGibbous: 'Rastoča luna',
+    fullMoon: 'Polna luna',
+    waningGibbous: 'Pojemajoča luna',
+    lastQuarter: 'Zadnji krajec',
+    waningCrescent: 'Pojemajoči srp',
+  },
+};

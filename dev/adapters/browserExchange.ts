@@ -1,6 +1,19 @@
-import type { DocumentPicker, ShareRequest, ShareSheet } from '../../src/platform/exchange';
+import type {
+  DocumentPicker,
+  SharedFile,
+  ShareRequest,
+  ShareSheet,
+} from '../../src/platform/exchange';
 import type { FileSystem } from '../../src/platform/storage';
 import { showSystemMessage } from './showSystemMessage';
+
+async function downloadFile(fileSystem: FileSystem, { path, mimeType }: SharedFile): Promise<void> {
+  const bytes = new Uint8Array(await fileSystem.readBytes(path));
+  const anchor = document.createElement('a');
+  anchor.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  anchor.download = path.slice(path.lastIndexOf('/') + 1);
+  anchor.click();
+}
 
 /** Downloads shared files and displays shared text. */
 export function createBrowserShareSheet(
@@ -10,12 +23,8 @@ export function createBrowserShareSheet(
   return {
     requests,
     async share(request) {
-      for (const { path, mimeType } of request.files ?? []) {
-        const bytes = new Uint8Array(await fileSystem.readBytes(path));
-        const anchor = document.createElement('a');
-        anchor.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
-        anchor.download = path.slice(path.lastIndexOf('/') + 1);
-        anchor.click();
+      for (const file of request.files ?? []) {
+        await downloadFile(fileSystem, file);
       }
       requests.push(request);
       showSystemMessage(`Share sheet: ${request.title}\n${request.message ?? ''}`.trim());
@@ -50,6 +59,10 @@ export function createBrowserDocumentPicker(fileSystem: FileSystem): DocumentPic
           return path;
         },
       };
+    },
+    async saveDocument(file) {
+      await downloadFile(fileSystem, file);
+      return 'saved';
     },
   };
 }

@@ -25,6 +25,8 @@ export interface PickedDocument {
 export interface DocumentPicker {
   /** Offers files of every type. Resolves to null when the user cancels. */
   pickDocument(): Promise<PickedDocument | null>;
+  /** Copies `file` to a location that the user selects. Rejects when the copy fails. */
+  saveDocument(file: SharedFile): Promise<'saved' | 'dismissed'>;
 }
 
 export interface Clipboard {

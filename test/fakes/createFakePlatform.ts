@@ -1,5 +1,5 @@
 import { REFERENCE_CONTENT } from '../../src/data/referenceContent';
-import type { PickedDocument, ShareRequest } from '../../src/platform/exchange';
+import type { PickedDocument, SharedFile, ShareRequest } from '../../src/platform/exchange';
 import type { PlatformServices } from '../../src/platform/PlatformServices';
 import { createEmptyDatabase } from '../support/testDatabase';
 import { FakeCameraView } from './FakeCameraView';
@@ -27,7 +27,10 @@ export async function createFakePlatform(deviceChanges: DeviceChanges = {}) {
     shareSheet: {
       share: jest.fn(async (_request: ShareRequest): Promise<'shared' | 'dismissed'> => 'shared'),
     },
-    documentPicker: { pickDocument: jest.fn(async (): Promise<PickedDocument | null> => null) },
+    documentPicker: {
+      pickDocument: jest.fn(async (): Promise<PickedDocument | null> => null),
+      saveDocument: jest.fn(async (_file: SharedFile): Promise<'saved' | 'dismissed'> => 'saved'),
+    },
     clipboard: { setText: jest.fn() },
     linkOpener: {
       openUrl: jest.fn().mockResolvedValue(undefined),

@@ -1,10 +1,20 @@
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
 import type { DocumentPicker } from '../exchange';
 import type { FileSystem } from '../storage';
-import { convertUriToPath, getFileName, getParentDirectory } from './filePaths';
+import { convertPathToUri, convertUriToPath, getFileName, getParentDirectory } from './filePaths';
 
 /** Copies use this name, because a provider's display name may contain a path separator. */
 const DEFAULT_FILE_NAME = 'document';
+
+function isCancellation(error: unknown): boolean {
+  return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+}
 
 export function createNativeDocumentPicker(fileSystem: FileSystem): DocumentPicker {
   async function copyToCache(uri: string): Promise<string> {
@@ -34,8 +44,28 @@ export function createNativeDocumentPicker(fileSystem: FileSystem): DocumentPick
           copyToCache: () => copyToCache(uri),
         };
       } catch (error) {
-        if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+        if (isCancellation(error)) {
           return null;
+        }
+        throw error;
+      }
+    },
+    async saveDocument({ path, mimeType }) {
+      try {
+        const [{ error: writeError }] = await saveDocuments({
+          sourceUris: [convertPathToUri(path)],
+          fileName: getFileName(path),
+          mimeType,
+          // iOS moves the source file by default.
+          copy: true,
+        });
+        if (writeError) {
+          throw new Error(`Saving ${path} failed: ${writeError}`);
+        }
+        return 'saved';
+      } catch (error) {
+        if (isCancellation(error)) {
+          return 'dismissed';
         }
         throw error;
       }

@@ -1,4 +1,4 @@
-import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { createMemoryFileSystem } from '../../../../test/fakes/memoryFileSystem';
 import { createNativeDocumentPicker } from '../nativeDocumentPicker';
 
@@ -7,13 +7,14 @@ jest.mock('@react-native-documents/picker', () => {
   return {
     ...jest.requireActual('@react-native-documents/picker'),
     pick: jest.fn(),
+    saveDocuments: jest.fn(),
     keepLocalCopy: jest.fn(),
   };
 });
 
 const uri = 'content://com.android.providers.downloads.documents/document/msf%3A42';
 const fileSystem = createMemoryFileSystem();
-const { pickDocument } = createNativeDocumentPicker(fileSystem);
+const { pickDocument, saveDocument } = createNativeDocumentPicker(fileSystem);
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -66,4 +67,32 @@ test('rejects with any other error', async () => {
   jest.mocked(pick).mockRejectedValue(error);
 
   await expect(pickDocument()).rejects.toBe(error);
+});
+
+describe('saveDocument', () => {
+  const file = { path: '/cache/Preže #1.csv', mimeType: 'text/csv' };
+
+  test('copies the file from a percent-encoded URI and suggests its name', async () => {
+    jest.mocked(saveDocuments).mockResolvedValue([{ uri, name: 'Preže #1.csv', error: null }]);
+
+    expect(await saveDocument(file)).toBe('saved');
+    expect(saveDocuments).toHaveBeenCalledWith({
+      sourceUris: ['file:///cache/Pre%C5%BEe%20%231.csv'],
+      fileName: 'Preže #1.csv',
+      mimeType: 'text/csv',
+      copy: true,
+    });
+  });
+
+  test('reports a cancellation as a dismissal', async () => {
+    jest.mocked(saveDocuments).mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+    expect(await saveDocument(file)).toBe('dismissed');
+  });
+
+  test('rejects when the library resolves with a write error', async () => {
+    jest.mocked(saveDocuments).mockResolvedValue([{ uri, name: null, error: 'No output stream' }]);
+
+    await expect(saveDocument(file)).rejects.toThrow('No output stream');
+  });
 });

@@ -39,7 +39,13 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       description TEXT NOT NULL
     )`,
     'CREATE INDEX entriesByList ON entries (listId, occurredAt, id)',
-    'CREATE INDEX entriesByType ON entries (type, occurredAt, id, listId)',
+    // The columns after id let the year summary read these indexes without the table.
+    `CREATE INDEX entriesByType ON entries (
+      type, occurredAt, id, eventKind, animalCount, speciesId, sex, ageClass, weightKg
+    )`,
+    `CREATE INDEX entriesByListAndType ON entries (
+      listId, type, occurredAt, id, eventKind, animalCount, speciesId, sex, ageClass, weightKg
+    )`,
     'CREATE INDEX entriesByDate ON entries (occurredAt, id)',
     'CREATE INDEX entriesByPosition ON entries (lat, lon, listId)',
     `CREATE TRIGGER requireEntryList BEFORE INSERT ON entries

@@ -12,6 +12,8 @@ const MediaViewerScreen = lazy(() => import('../screens/MediaViewerScreen'));
 const EntryDetailScreen = lazy(() => import('../screens/EntryDetailScreen'));
 const ListsScreen = lazy(() => import('../screens/ListsScreen'));
 const ListDetailScreen = lazy(() => import('../screens/ListDetailScreen'));
+const YearSummaryScreen = lazy(() => import('../screens/YearSummaryScreen'));
+const SummaryEntriesScreen = lazy(() => import('../screens/SummaryEntriesScreen'));
 const GroupScreen = lazy(() => import('../screens/GroupScreen'));
 const SettingsScreen = lazy(() => import('../screens/SettingsScreen'));
 const AboutScreen = lazy(() => import('../screens/AboutScreen'));
@@ -34,6 +36,8 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
       <Stack.Screen name="Lists" component={ListsScreen} />
       <Stack.Screen name="ListDetail" component={ListDetailScreen} />
+      <Stack.Screen name="YearSummary" component={YearSummaryScreen} />
+      <Stack.Screen name="SummaryEntries" component={SummaryEntriesScreen} />
       <Stack.Screen name="Group" component={GroupScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { EntryPreset } from '../services/editor/loadEditorSession';
+import type { EntryFilter } from '../services/entries/entryFilter';
 import type { MediaItem } from '../services/media/mediaFiles';
 import type { ShareableEntry } from '../services/media/shareEntry';
 
@@ -9,7 +10,7 @@ export type TabParamList = {
   /** A new `resetToken` returns the screen to today and clears its filters. */
   Seasons: { resetToken: number } | undefined;
   /** Centres the map on the entry and opens its sheet. */
-  Map: { entryId: string } | undefined;
+  Map: { entryId: string; panelKind?: 'entry' | 'wind' } | undefined;
   Weather: undefined;
   Regulations: undefined;
 };
@@ -30,6 +31,9 @@ export type StackParamList = {
   EntryDetail: { entryId: string };
   Lists: undefined;
   ListDetail: { listId: string };
+  YearSummary: undefined;
+  /** The entries behind one row of the summary. */
+  SummaryEntries: { title: string; scopeLabel: string; filter: EntryFilter };
   /** `code` fills the join form in. */
   Group: { code?: string } | undefined;
   Settings: undefined;

@@ -12,6 +12,7 @@ import { Section } from '../components/common/Section';
 import { ImportButton } from '../components/exchange/ImportButton';
 import { ListCard } from '../components/lists/ListCard';
 import { ListNameDialog } from '../components/lists/ListNameDialog';
+import { YearSummaryCard } from '../components/summary/YearSummaryCard';
 import { useListSummaries } from '../hooks/lists/useListSummaries';
 
 export default function ListsScreen(): ReactElement {
@@ -51,6 +52,7 @@ export default function ListsScreen(): ReactElement {
             action={{ icon: 'plus', label: t('lists.createFirst'), onPress: openDialog }}
           />
         )}
+        {hasLists && <YearSummaryCard />}
         {hasLists && (
           <Section title={t('lists.sectionTitle')}>
             {summaries.map(summary => (

@@ -23,8 +23,8 @@ export function joinTextParts(parts: readonly (string | false | null | undefined
   return parts.filter(Boolean).join(' · ');
 }
 
-function formatSpeciesName(
-  { speciesId }: EntryContent,
+export function formatSpeciesName(
+  { speciesId }: Pick<EntryContent, 'speciesId'>,
   { language, referenceContent }: EntryFormatContext,
 ): string | undefined {
   const species = findSpecies(referenceContent, speciesId);
@@ -32,8 +32,8 @@ function formatSpeciesName(
 }
 
 /** The hunters' term where the species has one, otherwise sex and age class in general words. */
-function formatAnimalClass(
-  entry: EntryContent,
+export function formatAnimalClass(
+  entry: Pick<EntryContent, 'speciesId' | 'sex' | 'ageClass'>,
   { t, language, referenceContent }: EntryFormatContext,
 ): string {
   const species = findSpecies(referenceContent, entry.speciesId);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackupSettings } from '../components/backup/BackupSettings';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { NotificationSettings } from '../components/notifications/NotificationSettings';
@@ -13,6 +14,7 @@ export default function SettingsScreen(): ReactElement {
       <ScrollContent>
         <NotificationSettings hasSpeciesLink />
         <DisplaySettings />
+        <BackupSettings />
         <StorageSettings />
       </ScrollContent>
     </Screen>

@@ -15,7 +15,7 @@ export function ImportButton({ style }: { style?: StyleProp<ViewStyle> }): React
         variant="secondary"
         icon="tray-arrow-down"
         label={t('exchange.import')}
-        onPress={importFlow.startImport}
+        onPress={importFlow.pickDocument}
         style={style}
       />
       <ImportStatus flow={importFlow} />

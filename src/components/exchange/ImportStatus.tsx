@@ -8,21 +8,21 @@ import { ProgressDialog } from './ProgressDialog';
 /** The progress, result or refusal of an import, one at a time. */
 export function ImportStatus({ flow }: { flow: ImportFlow }): ReactElement {
   const { t } = useTranslation();
-  const { progress, outcome, startImport, dismissOutcome } = flow;
+  const { progress, outcome, pickDocument, dismissOutcome } = flow;
   if (!outcome) {
     return <ProgressDialog title={t('exchange.importing')} progress={progress} />;
   }
   return 'result' in outcome ? (
     <ImportResultSheet
       result={outcome.result}
-      onPickAnother={startImport}
+      onPickAnother={pickDocument}
       onClose={dismissOutcome}
     />
   ) : (
     <Dialog
       title={t('exchange.nothingImported')}
       message={outcome.failureMessage}
-      actions={[{ label: t('exchange.pickAnotherFile'), onPress: startImport }]}
+      actions={[{ label: t('exchange.pickAnotherFile'), onPress: pickDocument }]}
       closeLabel={t('common.close')}
       onClose={dismissOutcome}
     />

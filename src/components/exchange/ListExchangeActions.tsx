@@ -50,7 +50,7 @@ export function ListExchangeActions({ list, entryCount }: ListExchangeActionsPro
         <ActionTile
           icon="tray-arrow-down"
           label={t('exchange.import')}
-          onPress={importFlow.startImport}
+          onPress={importFlow.pickDocument}
         />
         <ActionTile
           icon="share-variant"

@@ -6,16 +6,22 @@ import { ProgressBar } from '../common/ProgressBar';
 
 interface ProgressDialogProps {
   title: string;
+  message?: string;
   progress: TaskProgress | null;
 }
 
 /** Renders nothing while `progress` is null. */
-export function ProgressDialog({ title, progress }: ProgressDialogProps): ReactElement | null {
+export function ProgressDialog({
+  title,
+  message,
+  progress,
+}: ProgressDialogProps): ReactElement | null {
   const { t } = useTranslation();
   return (
     progress && (
       <Dialog
         title={title}
+        message={message}
         closeLabel={progress.fraction < 1 ? t('common.cancel') : t('exchange.finishing')}
         onClose={progress.cancelTask}
       >

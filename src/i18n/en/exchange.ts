@@ -50,6 +50,8 @@ export const exchange = {
     duplicateColumn: 'The column “{{detail}}” appears twice. Rename or delete one of them.',
     unknownFormat:
       'This file format is not supported. Choose a table with the columns {{columns}}, or a JSON, GPX, KML or KMZ file.',
+    backupArchive:
+      'This looks like a Zalaz backup. Open it under Settings › Restore from a backup. Import takes a single list of up to 5 MB.',
     foreignJson: 'This JSON file is not a Zalaz list: it needs “version”, “list” and “entries”.',
     unsupportedEncoding:
       'The text is not in the UTF-8 encoding, so č, š and ž could be misread. Save it as UTF-8 or as an Excel workbook.',

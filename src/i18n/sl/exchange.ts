@@ -61,6 +61,8 @@ export const exchange = {
     duplicateColumn: 'Stolpec »{{detail}}« se pojavi dvakrat. Enega preimenujte ali izbrišite.',
     unknownFormat:
       'Ta oblika datoteke ni podprta. Izberite preglednico s stolpci {{columns}} ali datoteko JSON, GPX, KML ali KMZ.',
+    backupArchive:
+      'Videti je, da je to varnostna kopija Zalaza. Odprite jo v meniju Nastavitve › Obnovi iz kopije. Uvoz sprejme en seznam, velik do 5 MB.',
     foreignJson: 'Ta datoteka JSON ni seznam iz Zalaza: imeti mora »version«, »list« in »entries«.',
     unsupportedEncoding:
       'Besedilo ni v kodiranju UTF-8, zato bi bili č, š in ž lahko napačni. Shranite ga kot UTF-8 ali kot Excelov delovni zvezek.',

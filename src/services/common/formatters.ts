@@ -72,6 +72,15 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
       : t('common.daysAgo', { count: Math.floor(hourCount / 24) });
   }
 
+  function formatByteSize(byteCount: number): string {
+    if (byteCount < 1e6) {
+      return `${formatNumber(Math.ceil(byteCount / 1e3))} kB`;
+    }
+    return byteCount < 1e9
+      ? `${formatNumber(byteCount / 1e6, 1)} MB`
+      : `${formatNumber(byteCount / 1e9, 1)} GB`;
+  }
+
   return {
     formatDate: date => formatDatePattern(date, locale.date),
     formatDayMonth: date => formatDatePattern(date, locale.dayMonth),
@@ -84,10 +93,7 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
       Math.round(meters) < 1000
         ? `${formatNumber(meters)} m`
         : `${formatNumber(meters / 1000, 1)} km`,
-    formatByteSize: byteCount =>
-      byteCount < 1e6
-        ? `${formatNumber(Math.ceil(byteCount / 1e3))} kB`
-        : `${formatNumber(byteCount / 1e6, 1)} MB`,
+    formatByteSize,
     formatCompassPoint: bearingDegrees =>
       t(`common.compassPoints.${getCompassPoint(bearingDegrees)}`),
   };

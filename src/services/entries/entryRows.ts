@@ -51,12 +51,12 @@ export function convertRowToEntry(row: EntryRow): Entry {
 }
 
 /** The entries' lists must exist, or be inserted earlier in the same batch. */
-export function buildEntryUpserts(entries: readonly Entry[]): SqlStatement[] {
+export function buildEntryUpserts(entries: readonly Entry[], table = 'entries'): SqlStatement[] {
   const rows = entries.map(entry => ({
     ...entry,
     searchText: normalizeSearchText(
       [entry.title, entry.tagNumber, entry.cropName, entry.description].join('\n'),
     ),
   }));
-  return buildUpsertStatements('entries', [...ENTRY_COLUMNS, 'searchText'], rows);
+  return buildUpsertStatements(table, [...ENTRY_COLUMNS, 'searchText'], rows);
 }

@@ -11,7 +11,7 @@ import { groupCodeSchema } from '../../../contracts/groups';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_DESCRIPTION_LENGTH = 2000;
-export const MAX_CLOCK_SKEW_MS = 5 * 60_000;
+const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
 /** Stored instants are compared as text, so every spelling is normalized to UTC with milliseconds. */
 export const instantSchema = z.iso

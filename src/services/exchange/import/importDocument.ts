@@ -22,14 +22,18 @@ export interface ImportResult extends Omit<ParsedImport, 'listName' | 'entries'>
 }
 
 async function readDocument(fileSystem: FileSystem, document: PickedDocument): Promise<Uint8Array> {
+  // A backup can have gigabytes, so an oversized file is judged by its name, without being read.
+  const oversizeReason = /^zalaz-backup|\.zip$/i.test(document.name)
+    ? 'backupArchive'
+    : 'fileTooLarge';
   if ((document.sizeBytes ?? 0) > MAX_FILE_BYTES) {
-    throw new ImportRefusal('fileTooLarge');
+    throw new ImportRefusal(oversizeReason);
   }
   const path = await document.copyToCache();
   try {
     // A document provider may report no size, or a wrong one.
     if (((await fileSystem.getFileInfo(path))?.sizeBytes ?? 0) > MAX_FILE_BYTES) {
-      throw new ImportRefusal('fileTooLarge');
+      throw new ImportRefusal(oversizeReason);
     }
     return await fileSystem.readBytes(path);
   } finally {

@@ -1,3 +1,4 @@
+import { isManifestPath } from '../../backup/archivePaths';
 import { MAX_FILE_BYTES } from '../limits';
 import { scaleProgress } from '../progress';
 import { readCsv } from '../spreadsheet/readCsv';
@@ -21,6 +22,9 @@ async function parseXml(xml: string, context: ImportContext): Promise<ParsedImpo
 
 async function parseArchive(bytes: Uint8Array, context: ImportContext): Promise<ParsedImport> {
   const archive = openArchive(bytes);
+  if (archive.paths.some(isManifestPath)) {
+    throw new ImportRefusal('backupArchive');
+  }
   if (archive.paths.includes(WORKBOOK_PATH)) {
     const reportProgress = scaleProgress(context.reportProgress, 0, READING_PROGRESS_SHARE);
     return parseWorkbook(await readXlsx(archive, reportProgress), context);

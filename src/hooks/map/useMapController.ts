@@ -15,7 +15,7 @@ const POINT_ZOOM = 15;
 export interface CameraCommands {
   /** Centres `point` and zooms in to `minZoom` if the map is further out. */
   showPoint(point: GeoPoint, minZoom?: number): void;
-  showBounds(bounds: GeoBounds): void;
+  showBounds(bounds: GeoBounds, minZoom?: number): void;
   changeZoom(zoomChange: number): void;
 }
 
@@ -47,9 +47,9 @@ export function useMapController(): MapController {
     return {
       showPoint: (point, minZoom = POINT_ZOOM) =>
         moveCamera(point, current => Math.max(current.zoom, minZoom)),
-      showBounds: bounds =>
+      showBounds: (bounds, minZoom = 0) =>
         moveCamera(getBoundsCenter(bounds), current =>
-          Math.min(getFittingZoom(bounds, current), MAX_FITTING_ZOOM),
+          Math.min(Math.max(getFittingZoom(bounds, current), minZoom), MAX_FITTING_ZOOM),
         ),
       changeZoom: zoomChange => moveCamera(null, current => Math.round(current.zoom) + zoomChange),
     };

@@ -75,7 +75,7 @@ export function useMapPanel({ camera, viewport }: MapController): MapPanelState 
   const handleClusterPress = useCallback(
     (cluster: EntryCluster) => {
       if (canSplitCluster(cluster, zoom)) {
-        camera.showBounds(cluster);
+        camera.showBounds(cluster, zoom + 1);
       } else if (isMeasuring) {
         addMeasuredPoint(cluster);
       } else if (cluster.entryCount === 1) {

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { NativeMapView } from '../../src/platform/native/map/NativeMapView';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 import { fakeReactNativeMaps, setNativeViewport } from '../fakes/fakeReactNativeMaps';
@@ -20,6 +20,12 @@ export async function countGpsRenders(platform: FakePlatform, updateCount: numbe
   await screen.findByTestId('Circle');
   await screen.findAllByLabelText(/^\d+ entries$/);
   const polygonCount = (await screen.findAllByTestId('Polygon')).length;
+  // Each new marker renders once more when its tracking ends.
+  await waitFor(() =>
+    expect(screen.getAllByTestId('Marker').some(marker => marker.props.tracksViewChanges)).toBe(
+      false,
+    ),
+  );
 
   [Circle, Marker, Polygon].forEach(component => component.mockClear());
   for (let stepCount = 1; stepCount <= updateCount; stepCount += 1) {

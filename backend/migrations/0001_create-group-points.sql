@@ -2,15 +2,21 @@
 
 -- A point as the API returns it. It has no member_id, because that is the write credential.
 -- The date pattern is numeric and the zone is fixed, so the result is immutable.
+-- Letters such as č are escaped, because Node.js relays ASCII text without transcoding it.
 CREATE FUNCTION format_group_point(
   id uuid, code text, display_name text, lat float8, lon float8, note text,
   created_at timestamptz, expires_at timestamptz
 ) RETURNS text LANGUAGE sql IMMUTABLE AS $$
-  SELECT row_to_json(fields)::text FROM (
+  SELECT string_agg(
+    CASE WHEN octet_length(symbol) IN (2, 3) THEN '\u' || lpad(to_hex(ascii(symbol)), 4, '0')
+    ELSE symbol END, '' ORDER BY symbol_index
+  ) FROM (
     SELECT id, code, display_name AS "displayName", lat, lon, note,
       to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt",
       to_char(expires_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "expiresAt"
-  ) AS fields
+  ) AS fields,
+  unnest(string_to_array(row_to_json(fields)::text, NULL))
+    WITH ORDINALITY AS symbols (symbol, symbol_index)
 $$;
 
 CREATE TABLE group_points (

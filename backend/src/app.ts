@@ -14,6 +14,12 @@ import { registerProviderRoutes } from './providers/registerProviderRoutes';
 
 const MAX_BODY_BYTES = 8_192;
 const REQUEST_TIMEOUT_MS = 10_000;
+/** The app does not read them, and they would be sent with every poll. */
+const NO_QUOTA_HEADERS = {
+  'x-ratelimit-limit': false,
+  'x-ratelimit-remaining': false,
+  'x-ratelimit-reset': false,
+};
 
 /** Each limit applies per client address and process. */
 export interface RateLimits extends CodeLimits {
@@ -73,16 +79,17 @@ export async function buildApp({
     await groupStore.checkAvailability();
     return { status: 'ok' };
   });
+  const rateLimitOptions = { max: maxRequestsPerMinute, addHeadersOnExceeding: NO_QUOTA_HEADERS };
   // The scopes count requests separately, so that radar downloads cannot block polling.
   await app.register(async scope => {
-    await scope.register(rateLimit, { max: maxRequestsPerMinute });
+    await scope.register(rateLimit, rateLimitOptions);
     await scope.register(registerGroupRoutes, {
       groupStore,
       codeLimits: { maxCodeCount, codeWindowSeconds },
     });
   });
   await app.register(async scope => {
-    await scope.register(rateLimit, { max: maxRequestsPerMinute });
+    await scope.register(rateLimit, rateLimitOptions);
     await scope.register(registerProviderRoutes, { config: providerConfig });
   });
   return app;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
+import { GroupMapLayer } from '../components/group/GroupMapLayer';
 import { EntryMap } from '../components/map/EntryMap';
 import { MapPanels } from '../components/map/MapPanels';
 import { useMapController } from '../hooks/map/useMapController';
@@ -40,7 +41,9 @@ export default function MapScreen({
         </>
       }
     >
-      <EntryMap controller={controller} panelState={panelState} />
+      <GroupMapLayer isInteractive={panel?.kind !== 'measurement'}>
+        {markers => <EntryMap controller={controller} panelState={panelState} markers={markers} />}
+      </GroupMapLayer>
       <MapPanels controller={controller} panelState={panelState} />
     </Screen>
   );

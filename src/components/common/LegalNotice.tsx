@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../theme';
 import { AppText } from './AppText';
 
-/** The thin amber line above the tab bar. */
-export function LegalNotice(): ReactElement {
+/** The thin amber line above the tab bar or below a map. */
+export function LegalNotice({ message }: { message?: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <AppText
@@ -15,7 +15,7 @@ export function LegalNotice(): ReactElement {
       maxFontSizeMultiplier={1.3}
       style={styles.notice}
     >
-      {t('common.legalNotice')}
+      {message ?? t('common.legalNotice')}
     </AppText>
   );
 }

@@ -7,9 +7,9 @@ import { useFormatters } from '../../hooks/common/useFormatters';
 import { useGroupPoints } from '../../hooks/group/useGroupPoints';
 import type { MapMarker } from '../../platform/map';
 import type { GroupMember } from '../../services/group/groupMembers';
+import { LegalNotice } from '../common/LegalNotice';
 import { buildMemberMarkers } from './buildMemberMarkers';
 import { GroupStatusBar } from './GroupStatusBar';
-import { SafetyNotice } from './SafetyNotice';
 
 interface GroupMapLayerProps {
   /** When false, pressing a marker counts as pressing the map. */
@@ -40,7 +40,7 @@ export function GroupMapLayer({ isInteractive, children }: GroupMapLayerProps): 
     <>
       <GroupStatusBar points={points} />
       {children(markers)}
-      {session && <SafetyNotice />}
+      {session && <LegalNotice message={t('group.safetyNotice')} />}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { useMapController } from '../../hooks/map/useMapController';
 import type { GroupMember } from '../../services/group/groupMembers';
 import type { GroupSession } from '../../services/group/groupRecord';
 import { Button } from '../common/Button';
+import { LegalNotice } from '../common/LegalNotice';
 import { Screen } from '../common/Screen';
 import { GroundMap } from '../map/GroundMap';
 import { buildMemberMarkers } from './buildMemberMarkers';
@@ -16,7 +17,6 @@ import { GroupFooter } from './GroupFooter';
 import { GroupStatusBar } from './GroupStatusBar';
 import { LeaveDialog } from './LeaveDialog';
 import { MemberPanel } from './MemberPanel';
-import { SafetyNotice } from './SafetyNotice';
 import { SharePointSheet } from './SharePointSheet';
 
 interface JoinedGroupProps {
@@ -101,7 +101,7 @@ export function JoinedGroup({
         }
         onLongPress={position => draft.selectTarget({ kind: 'map', position })}
       />
-      <SafetyNotice />
+      <LegalNotice message={t('group.safetyNotice')} />
       {!isPickingPoint && (
         <MemberPanel
           code={session.code}

@@ -4,8 +4,6 @@ import type { GroupMember } from '../../services/group/groupMembers';
 import { colors, radii } from '../../theme';
 import { AppText } from '../common/AppText';
 
-const STALE_OPACITY = 0.5;
-
 interface MemberAvatarProps {
   member: GroupMember;
   size: number;
@@ -13,32 +11,29 @@ interface MemberAvatarProps {
 }
 
 export function MemberAvatar({ member, size, isStale }: MemberAvatarProps): ReactElement {
-  const [initial] = Array.from(member.name);
+  const [initial] = Array.from(member.name.toUpperCase());
   return (
     <View
       aria-hidden
-      style={[
-        styles.avatar,
-        { width: size, height: size, backgroundColor: member.color },
-        member.isOwn && styles.own,
-        isStale && styles.stale,
-      ]}
+      style={[styles.avatar, { width: size, height: size }, member.isOwn && styles.own]}
     >
-      <AppText variant="badge" color="textOnBright" allowFontScaling={false}>
-        {initial.toUpperCase()}
-      </AppText>
+      <View style={[styles.disc, { backgroundColor: member.color }, isStale && styles.stale]}>
+        <AppText variant="badge" color="textOnBright" allowFontScaling={false}>
+          {initial}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   avatar: {
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.round,
     borderWidth: 2,
     borderColor: colors.screenBackground,
+    backgroundColor: colors.screenBackground,
   },
   own: { borderColor: colors.textOnPrimary },
-  stale: { opacity: STALE_OPACITY },
+  disc: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  stale: { opacity: 0.55 },
 });

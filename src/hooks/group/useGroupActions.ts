@@ -24,7 +24,7 @@ export function useGroupActions(): GroupActions {
     },
     async removePoint() {
       const result = await client.removePoint();
-      showSnackbar({ message: t(`group.removal.${result}`), isError: result !== 'removed' });
+      showSnackbar({ message: t(`group.removal.${result}`) });
     },
     async shareInvite(code) {
       const message = t('group.invite.message', { code, link: buildInviteLink(code) });

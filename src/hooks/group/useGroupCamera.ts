@@ -7,6 +7,8 @@ import type { MapController } from '../map/useMapController';
 
 /** About 200 m, so that a single point is shown with its surroundings. */
 const MARGIN_DEGREES = 0.002;
+/** Keeps the northernmost point clear of the position label. */
+const TOP_MARGIN_RATIO = 0.3;
 
 interface GroupCamera {
   /** The last camera of the Map tab; undefined while it loads. */
@@ -27,10 +29,12 @@ export function useGroupCamera(
     const latitudes = positions.map(position => position.lat);
     const longitudes = positions.map(position => position.lon);
     if (positions.length > 0 && !isLocked) {
+      const south = Math.min(...latitudes);
+      const north = Math.max(...latitudes);
       camera.showBounds({
-        south: Math.min(...latitudes) - MARGIN_DEGREES,
+        south: south - MARGIN_DEGREES,
         west: Math.min(...longitudes) - MARGIN_DEGREES,
-        north: Math.max(...latitudes) + MARGIN_DEGREES,
+        north: north + MARGIN_DEGREES + (north - south) * TOP_MARGIN_RATIO,
         east: Math.max(...longitudes) + MARGIN_DEGREES,
       });
     }

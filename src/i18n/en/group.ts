@@ -78,7 +78,7 @@ export const group = {
   removal: {
     label: 'Remove my point',
     removed: 'Your point is removed.',
-    pending: 'Your point is not removed yet.',
+    pending: 'Not removed yet. Others may still see your point.',
     pendingNotice:
       'Others may still see your point until it expires. It will be removed once the app has a connection.',
   },

@@ -79,7 +79,7 @@ export const group = {
   removal: {
     label: 'Odstrani mojo točko',
     removed: 'Vaša točka je odstranjena.',
-    pending: 'Vaša točka še ni odstranjena.',
+    pending: 'Točka še ni odstranjena. Drugi jo morda še vidijo.',
     pendingNotice:
       'Drugi morda še vidijo vašo točko, dokler ne poteče. Odstranjena bo, ko bo aplikacija imela povezavo.',
   },

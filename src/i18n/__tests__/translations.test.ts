@@ -1,14 +1,7 @@
 import { createI18n } from '..';
+import { flattenMessages } from '../../../test/support/flattenMessages';
 import { en } from '../en';
 import { sl } from '../sl';
-
-function flattenMessages(node, prefix = '') {
-  return Object.entries(node).flatMap(([key, value]) =>
-    typeof value === 'string'
-      ? [[prefix + key, value]]
-      : flattenMessages(value, `${prefix}${key}.`),
-  );
-}
 
 function getPlaceholders(message) {
   return [...new Set(message.match(/\{\{\w+/g))].filter(name => name !== '{{count').sort();

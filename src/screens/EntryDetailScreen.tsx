@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { EntryActions } from '../components/entries/EntryActions';
 import { EntryDetails } from '../components/entries/EntryDetails';
 import { EntryHeading } from '../components/entries/EntryHeading';
+import { EntryShortcuts } from '../components/entries/EntryShortcuts';
 import { QueryFallback } from '../components/lists/QueryFallback';
-import { useTabNavigation } from '../hooks/common/useTabNavigation';
+import { PlanBriefing } from '../components/planning/PlanBriefing';
 import { useEntry } from '../hooks/entries/useEntry';
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -17,7 +17,6 @@ export default function EntryDetailScreen({
   navigation,
 }: StackScreenProps<'EntryDetail'>): ReactElement {
   const { t } = useTranslation();
-  const openTab = useTabNavigation();
   const entryQuery = useEntry(route.params.entryId);
   const entry = entryQuery.data;
   return (
@@ -28,14 +27,14 @@ export default function EntryDetailScreen({
       {entry ? (
         <ScrollContent>
           <EntryHeading entry={entry} />
-          <Button
-            icon="map-marker-outline"
-            label={t('entries.showOnMap')}
-            onPress={() => openTab('Map', { entryId: entry.id })}
-          />
-          <Card>
-            <EntryDetails entry={entry} />
-          </Card>
+          <EntryShortcuts entry={entry} />
+          {entry.type === 'plannedActivity' ? (
+            <PlanBriefing plan={entry} />
+          ) : (
+            <Card>
+              <EntryDetails entry={entry} />
+            </Card>
+          )}
         </ScrollContent>
       ) : (
         <QueryFallback query={entryQuery} notFoundTitle={t('entries.notFound')} />

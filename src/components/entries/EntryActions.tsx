@@ -8,6 +8,7 @@ import type { Entry } from '../../types/entry';
 import { ActionTile } from '../common/ActionTile';
 import { Row } from '../common/Row';
 import { ShareEntryTile } from '../media/ShareEntryTile';
+import { SharePlanTile } from '../planning/SharePlanTile';
 
 interface EntryActionsProps {
   entry: Entry;
@@ -35,7 +36,11 @@ export function EntryActions({ entry, onDeleted }: EntryActionsProps): ReactElem
         label={t('common.edit')}
         onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
       />
-      <ShareEntryTile entry={entry} />
+      {entry.type === 'plannedActivity' ? (
+        <SharePlanTile plan={entry} />
+      ) : (
+        <ShareEntryTile entry={entry} />
+      )}
       <ActionTile icon="navigation-variant" label={t('entries.navigate')} onPress={openMapsApp} />
       <ActionTile
         icon="trash-can-outline"

@@ -9,6 +9,8 @@ import { MapPanels } from '../components/map/MapPanels';
 import { useMapController } from '../hooks/map/useMapController';
 import { useMapPanel } from '../hooks/map/useMapPanel';
 import { useRequestedEntry } from '../hooks/map/useRequestedEntry';
+import { useDownwindPolygons } from '../hooks/wind/useDownwindPolygons';
+import { useWindForecast } from '../hooks/wind/useWindForecast';
 import type { TabParamList } from '../navigation/routes';
 
 export default function MapScreen({
@@ -20,7 +22,9 @@ export default function MapScreen({
   const controller = useMapController();
   const panelState = useMapPanel(controller);
   const { panel, openPanel, showEntry } = panelState;
-  useRequestedEntry(controller.viewport && route.params?.entryId, showEntry);
+  useRequestedEntry(controller.viewport && route.params, showEntry);
+  const wind = useWindForecast(panelState);
+  const polygons = useDownwindPolygons(wind, controller.viewport);
   return (
     <Screen
       title={t('navigation.Map')}
@@ -42,9 +46,16 @@ export default function MapScreen({
       }
     >
       <GroupMapLayer isInteractive={panel?.kind !== 'measurement'}>
-        {markers => <EntryMap controller={controller} panelState={panelState} markers={markers} />}
+        {markers => (
+          <EntryMap
+            controller={controller}
+            panelState={panelState}
+            markers={markers}
+            polygons={polygons}
+          />
+        )}
       </GroupMapLayer>
-      <MapPanels controller={controller} panelState={panelState} />
+      <MapPanels controller={controller} panelState={panelState} wind={wind} />
     </Screen>
   );
 }

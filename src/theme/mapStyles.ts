@@ -31,6 +31,16 @@ export const mapShapeStyles = {
     strokeWidth: 1,
     fillColor: 'rgba(66, 153, 245, 0.18)',
   },
+  downwind: {
+    strokeColor: colors.statusInfo,
+    strokeWidth: 3,
+    fillColor: 'rgba(147, 194, 222, 0.35)',
+  },
+  calmAir: {
+    strokeColor: colors.statusWarning,
+    strokeWidth: 2,
+    fillColor: 'rgba(232, 169, 79, 0.2)',
+  },
   measurement: {
     strokeColor: colors.textOnPrimary,
     strokeWidth: 3,

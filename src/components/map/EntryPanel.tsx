@@ -10,14 +10,16 @@ import { SheetPanel } from '../common/SheetPanel';
 import { EntryActions } from '../entries/EntryActions';
 import { EntryDetails } from '../entries/EntryDetails';
 import { EntryTypeBadge } from '../entries/EntryTypeBadge';
+import { MarkerShortcuts } from './MarkerShortcuts';
 
 interface EntryPanelProps {
   entry: Entry;
   fix: LocationFix | null;
+  onWindPress(): void;
   onClose(): void;
 }
 
-export function EntryPanel({ entry, fix, onClose }: EntryPanelProps): ReactElement {
+export function EntryPanel({ entry, fix, onWindPress, onClose }: EntryPanelProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { data: lists } = useLists();
@@ -33,6 +35,7 @@ export function EntryPanel({ entry, fix, onClose }: EntryPanelProps): ReactEleme
       footer={<EntryActions entry={entry} onDeleted={onClose} />}
       onClose={onClose}
     >
+      <MarkerShortcuts entry={entry} onWindPress={onWindPress} />
       <EntryDetails entry={entry} />
     </SheetPanel>
   );

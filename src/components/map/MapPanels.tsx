@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapController } from '../../hooks/map/useMapController';
 import type { MapPanelState } from '../../hooks/map/useMapPanel';
+import type { WindForecast } from '../../hooks/wind/useWindForecast';
+import { WindPanel } from '../wind/WindPanel';
 import { ClusterSheet } from './ClusterSheet';
 import { EntryPanel } from './EntryPanel';
 import { GroundPanel } from './GroundPanel';
@@ -11,18 +13,21 @@ import { MeasurementPanel } from './MeasurementPanel';
 interface MapPanelsProps {
   controller: MapController;
   panelState: MapPanelState;
+  wind: WindForecast | null;
 }
 
 /** A panel shortens the map instead of covering it, so the map's centre and credits stay visible. */
-export function MapPanels({ controller, panelState }: MapPanelsProps): ReactElement {
+export function MapPanels({ controller, panelState, wind }: MapPanelsProps): ReactElement {
   const { panel, selectedEntry, openPanel, closePanel, showEntry, showGround } = panelState;
   return (
     <View style={styles.container}>
-      {selectedEntry && (
+      {wind && <WindPanel wind={wind} onClose={closePanel} />}
+      {selectedEntry && !wind && (
         <EntryPanel
           key={selectedEntry.id}
           entry={selectedEntry}
           fix={controller.location.fix}
+          onWindPress={() => showEntry(selectedEntry, 'wind')}
           onClose={closePanel}
         />
       )}

@@ -13,6 +13,7 @@ import { useSelectedEntry } from './useSelectedEntry';
 
 type MapPanel =
   | { kind: 'entry'; entryId: string }
+  | { kind: 'wind'; entryId: string; time?: Date }
   | { kind: 'ground'; ground: HuntingGround }
   | { kind: 'cluster'; bounds: GeoBounds }
   | { kind: 'search' }
@@ -23,7 +24,7 @@ export interface MapPanelState {
   selectedEntry: Entry | null;
   openPanel(panel: MapPanel): void;
   closePanel(): void;
-  showEntry(entry: Entry): void;
+  showEntry(entry: Entry, panelKind?: 'entry' | 'wind'): void;
   showGround(ground: HuntingGround): void;
   handleMapPress(point: GeoPoint): void;
   handleClusterPress(cluster: EntryCluster): void;
@@ -34,7 +35,7 @@ export function useMapPanel({ camera, viewport }: MapController): MapPanelState 
   const [panel, setPanel] = useState<MapPanel | null>(null);
   const { data: groundIndex } = useGroundIndex();
   const { showsBoundaries } = useMapLayers().layers;
-  const selectedEntry = useSelectedEntry(panel?.kind === 'entry' ? panel.entryId : null);
+  const selectedEntry = useSelectedEntry(panel && 'entryId' in panel ? panel.entryId : null);
   const zoom = viewport?.zoom ?? 0;
   const isMeasuring = panel?.kind === 'measurement';
 
@@ -49,9 +50,9 @@ export function useMapPanel({ camera, viewport }: MapController): MapPanelState 
     );
   }, []);
 
-  const showEntry = useCallback(
-    (entry: Entry) => {
-      setPanel({ kind: 'entry', entryId: entry.id });
+  const showEntry = useCallback<MapPanelState['showEntry']>(
+    (entry, kind = 'entry') => {
+      setPanel({ kind, entryId: entry.id });
       camera.showPoint(entry);
     },
     [camera],
@@ -79,7 +80,11 @@ export function useMapPanel({ camera, viewport }: MapController): MapPanelState 
       } else if (isMeasuring) {
         addMeasuredPoint(cluster);
       } else if (cluster.entryCount === 1) {
-        setPanel({ kind: 'entry', entryId: cluster.entryId });
+        const { entryId } = cluster;
+        // The wind panel keeps its hour, so that hides can be compared.
+        setPanel(current =>
+          current?.kind === 'wind' ? { ...current, entryId } : { kind: 'entry', entryId },
+        );
         camera.showPoint(cluster, zoom);
       } else {
         setPanel({ kind: 'cluster', bounds: cluster });

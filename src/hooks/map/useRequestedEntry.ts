@@ -1,19 +1,21 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { Entry } from '../../types/entry';
+import type { TabParamList } from '../../navigation/routes';
 import { useEntry } from '../entries/useEntry';
+import type { MapPanelState } from './useMapPanel';
 
 /** Shows the entry of the route's `entryId` and clears the parameter, so that it can be sent again. */
 export function useRequestedEntry(
-  entryId: string | null | undefined,
-  showEntry: (entry: Entry) => void,
+  params: TabParamList['Map'] | null,
+  showEntry: MapPanelState['showEntry'],
 ): void {
   const navigation = useNavigation();
-  const { data: entry, isFetching } = useEntry(entryId);
+  const { data: entry, isFetching } = useEntry(params?.entryId);
+  const panelKind = params?.panelKind;
   useEffect(() => {
     if (entry && !isFetching) {
-      showEntry(entry);
-      navigation.dispatch(CommonActions.setParams({ entryId: undefined }));
+      showEntry(entry, panelKind);
+      navigation.dispatch(CommonActions.setParams({ entryId: undefined, panelKind: undefined }));
     }
-  }, [entry, isFetching, navigation, showEntry]);
+  }, [entry, isFetching, navigation, panelKind, showEntry]);
 }

@@ -40,6 +40,8 @@ export const planning = {
   wind: {
     subtitle: 'Wind · {{title}}',
     slider: 'Forecast hour',
+    previousHour: 'An hour earlier',
+    nextHour: 'An hour later',
     drift: 'Your scent drifts {{direction}}.',
     directions: {
       n: 'north',

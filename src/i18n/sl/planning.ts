@@ -42,6 +42,8 @@ export const planning = {
   wind: {
     subtitle: 'Veter · {{title}}',
     slider: 'Ura napovedi',
+    previousHour: 'Uro prej',
+    nextHour: 'Uro pozneje',
     drift: 'Vaš vonj nese proti {{direction}}.',
     directions: {
       n: 'severu',

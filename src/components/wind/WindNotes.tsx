@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import type { WindForecast } from '../../hooks/wind/useWindForecast';
+import { getCompassPoint } from '../../services/common/formatters';
+import { getDownwind } from '../../services/wind/downwindArea';
+import { spacing } from '../../theme';
+import { AppText } from '../common/AppText';
+import { ForecastFallback } from '../planning/ForecastFallback';
+import { DataAge } from '../weather/DataAge';
+import { ForecastBanner } from '../weather/ForecastBanner';
+
+/** What the shape on the map means, and the limits of the forecast behind it. */
+export function WindNotes({ weather, step, selectedTime }: WindForecast): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  if (!weather.forecast) {
+    return <ForecastFallback weather={weather} />;
+  }
+  const downwind = getDownwind(step);
+  return (
+    <View style={styles.notes}>
+      {downwind.kind === 'sector' ? (
+        <AppText variant="label" color="statusInfo">
+          {t('planning.wind.drift', {
+            direction: t(`planning.wind.directions.${getCompassPoint(downwind.bearingDegrees)}`),
+          })}
+        </AppText>
+      ) : (
+        <AppText variant="label" color="statusWarning">
+          {t(`planning.wind.${downwind.kind}`)}
+        </AppText>
+      )}
+      {step && new Date(step.time) < selectedTime && (
+        <AppText variant="caption" color="statusWarning">
+          {t('planning.wind.earlierStep', { time: formatTime(step.time) })}
+        </AppText>
+      )}
+      <AppText variant="caption" color="hintText">
+        {`${t('planning.wind.regional')} ${t('weather.credits.forecast')}.`}
+      </AppText>
+      <ForecastBanner weather={weather} />
+      <DataAge forecast={weather.forecast} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { gap: spacing.xs },
+});

@@ -46,8 +46,9 @@ test('acceptance check 5: an Excel export imports as a new list with identical f
   await pressButton(/^Hides/);
   await pressButton('Export');
   await pressButton(/^Excel/);
-  const { files } = await waitForShareRequest(platform);
-  await importFile(platform, await platform.fileSystem.readBytes(files[0].path));
+  await screen.findByText('File saved');
+  const [[file]] = platform.documentPicker.saveDocument.mock.calls;
+  await importFile(platform, await platform.fileSystem.readBytes(file.path));
   await screen.findByText('3 entries imported');
   await pressButton('Open list');
   await screen.findByRole('heading', { name: 'Hides (imported)' });
@@ -68,14 +69,25 @@ test('acceptance check 6: a JSON entry without lat is skipped and the others are
   expect(await screen.findAllByText(/^(First|Third)$/)).toHaveLength(2);
 });
 
-test('Share sends the Excel file with a note for the recipient', async () => {
+test('Share sends the chosen format with a note for the recipient', async () => {
   const { platform } = await openLists();
   await pressButton(/^Hides/);
   await pressButton('Share');
+  await pressButton(/^GPX/);
   expect(await waitForShareRequest(platform)).toMatchObject({
     message: expect.stringContaining('“Hides”, 3 entries.'),
-    files: [{ path: expect.stringMatching(/\/cache\/.+\/Hides\.xlsx$/) }],
+    files: [{ path: expect.stringMatching(/\/cache\/.+\/Hides\.gpx$/) }],
   });
+});
+
+test('a failed save is reported', async () => {
+  const { platform } = await openLists();
+  platform.documentPicker.saveDocument.mockRejectedValue(new Error('ENOSPC'));
+  await pressButton(/^Hides/);
+  await pressButton('Export');
+  await pressButton(/^JSON/);
+  await screen.findByText(/^The file was not created/);
+  expect(screen.queryByText('File saved')).toBeNull();
 });
 
 test('a failed export is reported and shares nothing', async () => {
@@ -83,6 +95,7 @@ test('a failed export is reported and shares nothing', async () => {
   jest.spyOn(platform.fileSystem, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
   await pressButton(/^Hides/);
   await pressButton('Share');
+  await pressButton(/^GPX/);
   await screen.findByText(/^The file was not created/);
   expect(platform.shareSheet.share).not.toHaveBeenCalled();
 });

@@ -15,19 +15,21 @@ const FORMAT_ICONS: Record<ExportFormat, IconName> = {
 };
 
 interface ExportFormatSheetProps {
+  title: string;
   listName: string;
   onSelect(format: ExportFormat): void;
   onClose(): void;
 }
 
 export function ExportFormatSheet({
+  title,
   listName,
   onSelect,
   onClose,
 }: ExportFormatSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('exchange.exportTitle')} subtitle={listName} onClose={onClose}>
+    <Sheet title={title} subtitle={listName} onClose={onClose}>
       <RowGroup>
         {EXPORT_FORMATS.map(format => (
           <ListRow

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../context/PlatformContext';
-import { useExport } from '../../hooks/exchange/useExport';
+import { useExport, type FileDestination } from '../../hooks/exchange/useExport';
 import { useImport } from '../../hooks/exchange/useImport';
 import { getEntries } from '../../services/entries/entryRepository';
 import type { ExportFormat } from '../../services/exchange/export/exportTypes';
@@ -18,22 +18,23 @@ interface ListExchangeActionsProps {
 }
 
 /**
- * The Export, Import and Share buttons of List detail. Export makes a file in a chosen format.
- * Share sends the Excel file at once, with a note that tells the recipient how to open it.
+ * The Export, Import and Share buttons of List detail. Export saves a file in a chosen format. Share
+ * sends it, with a note that tells the recipient how to open it.
  */
 export function ListExchangeActions({ list, entryCount }: ListExchangeActionsProps): ReactElement {
   const { t } = useTranslation();
   const { database } = usePlatform();
   const { progress, startExport } = useExport();
   const importFlow = useImport();
-  const [isFormatSheetOpen, setIsFormatSheetOpen] = useState(false);
+  const [selectedDestination, setSelectedDestination] = useState<FileDestination | null>(null);
 
-  function exportList(format: ExportFormat, message?: string): void {
-    setIsFormatSheetOpen(false);
+  function exportList(format: ExportFormat, destination: FileDestination): void {
+    setSelectedDestination(null);
     void startExport({
       list,
       format,
-      message,
+      destination,
+      message: t('exchange.shareMessage', { name: list.name, count: entryCount }),
       loadEntries: () => getEntries(database, { listId: list.id }),
     });
   }
@@ -45,7 +46,7 @@ export function ListExchangeActions({ list, entryCount }: ListExchangeActionsPro
           icon="tray-arrow-up"
           label={t('exchange.export')}
           isDisabled={entryCount === 0}
-          onPress={() => setIsFormatSheetOpen(true)}
+          onPress={() => setSelectedDestination('save')}
         />
         <ActionTile
           icon="tray-arrow-down"
@@ -56,16 +57,15 @@ export function ListExchangeActions({ list, entryCount }: ListExchangeActionsPro
           icon="share-variant"
           label={t('common.share')}
           isDisabled={entryCount === 0}
-          onPress={() =>
-            exportList('xlsx', t('exchange.shareMessage', { name: list.name, count: entryCount }))
-          }
+          onPress={() => setSelectedDestination('share')}
         />
       </Row>
-      {isFormatSheetOpen && (
+      {selectedDestination && (
         <ExportFormatSheet
+          title={t(`exchange.formatTitles.${selectedDestination}`)}
           listName={list.name}
-          onSelect={exportList}
-          onClose={() => setIsFormatSheetOpen(false)}
+          onSelect={format => exportList(format, selectedDestination)}
+          onClose={() => setSelectedDestination(null)}
         />
       )}
       <ProgressDialog title={t('exchange.exporting')} progress={progress} />

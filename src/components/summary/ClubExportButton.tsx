@@ -25,6 +25,7 @@ export function ClubExportButton({ summary, listName }: ClubExportButtonProps): 
     const name = listName ? `${yearName} – ${listName}` : yearName;
     return startExport({
       format: 'xlsx',
+      destination: 'share',
       list: { name },
       extraSheet: buildTotalsSheet(summary, name, context),
       loadEntries: () => getEntries(database, buildScopeFilter(summary.scope)),

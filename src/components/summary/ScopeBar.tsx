@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { ScopeSelection } from '../../hooks/summary/useYearSummary';
 import { Chip } from '../common/Chip';
 import { ChipScroller } from '../common/ChipScroller';
@@ -43,7 +44,7 @@ export function ScopeBar({ scope, years, lists, setScope }: ScopeSelection): Rea
       </RowGroup>
       {isSheetOpen && (
         <Sheet title={t('summary.chooseList')} onClose={() => setIsSheetOpen(false)}>
-          <RowGroup>
+          <View>
             {listOptions.map(({ id, name }) => (
               <RadioRow
                 key={id ?? 'all'}
@@ -52,7 +53,7 @@ export function ScopeBar({ scope, years, lists, setScope }: ScopeSelection): Rea
                 onPress={() => selectList(id)}
               />
             ))}
-          </RowGroup>
+          </View>
         </Sheet>
       )}
     </FilterBar>

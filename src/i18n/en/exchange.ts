@@ -1,7 +1,7 @@
 export const exchange = {
   export: 'Export',
   import: 'Import',
-  exportTitle: 'Export to a file',
+  formatTitles: { save: 'Export to a file', share: 'Share as a file' },
   exportNote: 'The file holds exact locations. Photos and videos are listed by name only.',
   formats: {
     xlsx: { name: 'Excel', purpose: 'A table for the hunting club' },
@@ -13,12 +13,13 @@ export const exchange = {
   importing: 'Importing',
   finishing: 'Finishing…',
   exportFailed: 'The file was not created. Check that the phone has free space and try again.',
+  saved: 'File saved',
+  partlySaved: 'The export is incomplete. Files saved: {{savedCount}} of {{fileCount}}.',
   exportedInParts_one: 'The list was exported in {{count}} file.',
   exportedInParts_other: 'This long list was exported in {{count}} files. Import each separately.',
-  shareMessage_one:
-    '“{{name}}”, {{count}} entry. Open the file in Excel, or in Zalaz under Lists › Import.',
+  shareMessage_one: '“{{name}}”, {{count}} entry. In Zalaz, open the file under Lists › Import.',
   shareMessage_other:
-    '“{{name}}”, {{count}} entries. Open the file in Excel, or in Zalaz under Lists › Import.',
+    '“{{name}}”, {{count}} entries. In Zalaz, open the file under Lists › Import.',
   importFinished: 'Import finished',
   nothingImported: 'Nothing was imported',
   importFailed:

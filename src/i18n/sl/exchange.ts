@@ -1,7 +1,7 @@
 export const exchange = {
   export: 'Izvozi',
   import: 'Uvozi',
-  exportTitle: 'Izvoz v datoteko',
+  formatTitles: { save: 'Izvoz v datoteko', share: 'Deljenje datoteke' },
   exportNote: 'Datoteka vsebuje točne lokacije. Fotografije in videi so navedeni le z imenom.',
   formats: {
     xlsx: { name: 'Excel', purpose: 'Preglednica za lovsko družino' },
@@ -14,18 +14,20 @@ export const exchange = {
   finishing: 'Zaključevanje …',
   exportFailed:
     'Datoteka ni ustvarjena. Preverite, ali je v telefonu dovolj prostora, in poskusite znova.',
+  saved: 'Datoteka je shranjena',
+  partlySaved: 'Izvoz ni popoln. Shranjene datoteke: {{savedCount}} od {{fileCount}}.',
   exportedInParts_one: 'Seznam je izvožen v {{count}} datoteki.',
   exportedInParts_two: 'Dolg seznam je izvožen v {{count}} datotekah. Uvozite vsako posebej.',
   exportedInParts_few: 'Dolg seznam je izvožen v {{count}} datotekah. Uvozite vsako posebej.',
   exportedInParts_other: 'Dolg seznam je izvožen v {{count}} datotekah. Uvozite vsako posebej.',
   shareMessage_one:
-    '»{{name}}«, {{count}} vnos. Datoteko odprite v Excelu ali v Zalazu: Seznami › Uvozi.',
+    '»{{name}}«, {{count}} vnos. V Zalazu datoteko odprete v meniju Seznami › Uvozi.',
   shareMessage_two:
-    '»{{name}}«, {{count}} vnosa. Datoteko odprite v Excelu ali v Zalazu: Seznami › Uvozi.',
+    '»{{name}}«, {{count}} vnosa. V Zalazu datoteko odprete v meniju Seznami › Uvozi.',
   shareMessage_few:
-    '»{{name}}«, {{count}} vnosi. Datoteko odprite v Excelu ali v Zalazu: Seznami › Uvozi.',
+    '»{{name}}«, {{count}} vnosi. V Zalazu datoteko odprete v meniju Seznami › Uvozi.',
   shareMessage_other:
-    '»{{name}}«, {{count}} vnosov. Datoteko odprite v Excelu ali v Zalazu: Seznami › Uvozi.',
+    '»{{name}}«, {{count}} vnosov. V Zalazu datoteko odprete v meniju Seznami › Uvozi.',
   importFinished: 'Uvoz je končan',
   nothingImported: 'Nič ni bilo uvoženo',
   importFailed:

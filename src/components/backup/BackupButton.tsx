@@ -4,10 +4,11 @@ import { useBackup } from '../../hooks/backup/useBackup';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { ProgressDialog } from '../exchange/ProgressDialog';
+import { BackupReadyDialog } from './BackupReadyDialog';
 
 export function BackupButton(): ReactElement {
   const { t } = useTranslation();
-  const { progress, outcome, startBackup, shareBackup, dismissOutcome } = useBackup();
+  const { progress, outcome, startBackup, dismissOutcome } = useBackup();
 
   function renderStatus(): ReactElement {
     if (!outcome) {
@@ -19,15 +20,8 @@ export function BackupButton(): ReactElement {
         />
       );
     }
-    return 'unsentBackup' in outcome ? (
-      <Dialog
-        title={t('backup.unsentTitle')}
-        message={t('backup.unsentMessage')}
-        actions={[
-          { label: t('backup.saveOrSend'), onPress: () => shareBackup(outcome.unsentBackup) },
-        ]}
-        onClose={dismissOutcome}
-      />
+    return 'backup' in outcome ? (
+      <BackupReadyDialog backup={outcome.backup} onFinished={dismissOutcome} />
     ) : (
       <Dialog
         title={t('backup.notCreated')}

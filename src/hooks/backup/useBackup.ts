@@ -1,45 +1,28 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../context/PlatformContext';
 import type { Backup } from '../../services/backup/createBackup';
-import { STORED_LAST_BACKUP } from '../../services/backup/lastBackup';
-import { useStoredValue } from '../common/useStoredValue';
 import { useProgressTask, type TaskProgress } from '../exchange/useProgressTask';
 import { useFailureMessage } from './useFailureMessage';
 
-type BackupOutcome = { unsentBackup: Backup } | { failureMessage: string };
+type BackupOutcome = { backup: Backup } | { failureMessage: string };
 
 interface BackupFlow {
   progress: TaskProgress | null;
-  /** Null after a backup that was shared. */
   outcome: BackupOutcome | null;
-  /** Writes the archive and opens the share sheet. */
+  /** Writes the archive into the cache directory. */
   startBackup(): Promise<void>;
-  shareBackup(backup: Backup): Promise<void>;
-  /** Also deletes an unsent archive. */
   dismissOutcome(): void;
 }
 
 export function useBackup(): BackupFlow {
   const { t } = useTranslation();
   const platform = usePlatform();
+  const queryClient = useQueryClient();
   const { progress, runTask } = useProgressTask();
-  const { updateValue: updateLastBackup } = useStoredValue(STORED_LAST_BACKUP);
   const getFailureMessage = useFailureMessage(t('exchange.exportFailed'));
   const [outcome, setOutcome] = useState<BackupOutcome | null>(null);
-
-  async function shareBackup(backup: Backup): Promise<void> {
-    const files = [{ path: backup.path, mimeType: 'application/zip' }];
-    const shareResult = await platform.shareSheet
-      .share({ title: t('backup.shareTitle'), files })
-      .catch(() => 'failed');
-    if (shareResult === 'shared') {
-      setOutcome(null);
-      await updateLastBackup(() => backup.info);
-    } else {
-      setOutcome({ unsentBackup: backup });
-    }
-  }
 
   async function startBackup(): Promise<void> {
     setOutcome(null);
@@ -49,7 +32,7 @@ export function useBackup(): BackupFlow {
         return createBackup(platform, reportProgress);
       });
       if (backup) {
-        await shareBackup(backup);
+        setOutcome({ backup });
       }
     } catch (error) {
       setOutcome({ failureMessage: getFailureMessage(error) });
@@ -58,11 +41,8 @@ export function useBackup(): BackupFlow {
 
   function dismissOutcome(): void {
     setOutcome(null);
-    if (outcome && 'unsentBackup' in outcome) {
-      // After a failure, the next backup or "Clear cache" deletes the file.
-      platform.fileSystem.deletePath(outcome.unsentBackup.path).catch(() => undefined);
-    }
+    void queryClient.invalidateQueries({ queryKey: ['cacheBytes'] });
   }
 
-  return { progress, outcome, startBackup, shareBackup, dismissOutcome };
+  return { progress, outcome, startBackup, dismissOutcome };
 }

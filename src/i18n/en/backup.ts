@@ -11,9 +11,12 @@ export const backup = {
   keepOpen: 'Keep Zalaz open. With many videos this takes a while.',
   shareTitle: 'Zalaz backup',
   notCreated: 'No backup was made',
-  unsentTitle: 'The backup is not saved yet',
-  unsentMessage: 'Save it to your files or a cloud drive, or send it to another device.',
-  saveOrSend: 'Save or send',
+  readyTitle: 'Now save the backup',
+  readyMessage:
+    'It is ready ({{size}}). Save it to a cloud drive or memory card, or send it to another device.',
+  saveToFile: 'Save to a file',
+  discard: 'Discard',
+  deliveryFailed: 'The backup was not saved. Check that there is space for it and try again.',
   missingFiles_one: '{{count}} photo or video was no longer on the phone and is not in the backup.',
   missingFiles_other:
     '{{count}} photos or videos were no longer on the phone and are not in the backup.',

@@ -11,9 +11,13 @@ export const backup = {
   keepOpen: 'Pustite Zalaz odprt. Če imate veliko videov, traja dlje.',
   shareTitle: 'Varnostna kopija Zalaza',
   notCreated: 'Kopija ni ustvarjena',
-  unsentTitle: 'Kopija še ni shranjena',
-  unsentMessage: 'Shranite jo med datoteke ali v oblak ali pa jo pošljite v drugo napravo.',
-  saveOrSend: 'Shrani ali pošlji',
+  readyTitle: 'Kopijo še shranite',
+  readyMessage:
+    'Kopija je pripravljena ({{size}}). Shranite jo v oblak ali na pomnilniško kartico ali pa jo pošljite v drugo napravo.',
+  saveToFile: 'Shrani v datoteko',
+  discard: 'Zavrzi',
+  deliveryFailed:
+    'Kopija ni shranjena. Preverite, ali je zanjo dovolj prostora, in poskusite znova.',
   missingFiles_one: 'V kopiji manjka {{count}} posnetek, ki ga v telefonu ni bilo več.',
   missingFiles_two: 'V kopiji manjkata {{count}} posnetka, ki ju v telefonu ni bilo več.',
   missingFiles_few: 'V kopiji manjkajo {{count}} posnetki, ki jih v telefonu ni bilo več.',

@@ -8,6 +8,7 @@ test.each([
   ['formatDistance', 2440, '2.4 km', '2,4 km'],
   ['formatNumber', -0.2, '0', '0'],
   ['formatByteSize', 12_340_000, '12.3 MB', '12,3 MB'],
+  ['formatByteSize', 4_560_000_000, '4.6 GB', '4,6 GB'],
   ['formatAge', 2.5 * 3_600_000, '2 hours ago', 'pred 2 urama'],
   ['formatCompassPoint', -44, 'NW', 'SZ'],
   ['formatCompassPoint', 350, 'N', 'S'],

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { getStoredEntries, openNewEntry, saveAndCloseEditor } from '../support/editorActions';
+import { pressMap } from '../support/mapActions';
 import {
   enterText,
   pressButton,
@@ -41,7 +42,7 @@ test('without the location permission, a pasted map link gives the position', as
   await pressButton('Save');
   await screen.findByText(/^The entry needs a location/);
 
-  await pressButton('Set');
+  await pressButton('Type in');
   await pressButton('Use my location');
   await pressButton('Open settings');
   expect(platform.onOpenSettings).toHaveBeenCalled();
@@ -53,7 +54,7 @@ test('without the location permission, a pasted map link gives the position', as
 
 test('a pair that is typed key by key is split when the field loses focus', async () => {
   await openEditor({ locationFailure: 'noFix' });
-  await pressButton('Set');
+  await pressButton('Type in');
   for (const character of '46,05 14,5') {
     await enterText('Latitude', screen.getByLabelText('Latitude').props.value + character);
   }
@@ -100,4 +101,37 @@ test('a stale fix is not used', async () => {
   await screen.findByText(/^The entry needs a location/);
   expect(watchPosition).toHaveBeenCalled();
   expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
+});
+
+test('an entry begun without a signal does not get the position of a much later fix', async () => {
+  const platform = await openEditor({ now: '2027-01-15T06:00', locationFailure: 'noFix' });
+  await screen.findByText('No GPS signal yet');
+  await updateDevice(platform, { now: '2027-01-15T09:00', locationFailure: null });
+  await pressButton('Save');
+
+  await screen.findByText(/^The entry needs a location/);
+  expect(await getStoredEntries(platform)).toEqual([]);
+  expect(platform.device.getLocationWatchCount()).toBe(0);
+});
+
+test('without the location permission, the position is picked on the map', async () => {
+  const platform = await openEditor({ permissions: { location: 'blocked' } });
+  await pressButton('Pick on the map');
+  await screen.findByTestId('map');
+  expect(screen.getByLabelText('Use this point')).toBeDisabled();
+  await pressMap({ lat: 46.0569, lon: 14.5058 });
+  await pressButton('Use this point');
+  await saveAndCloseEditor();
+  expect(await getStoredEntries(platform)).toMatchObject([{ lat: 46.0569, lon: 14.5058 }]);
+});
+
+test('confirming the map without moving it keeps the position and its accuracy', async () => {
+  const position = { lat: 46, lon: 15, accuracyMeters: 8 };
+  const platform = await openEditor({ position });
+  await pressButton('Change');
+  await pressButton('Pick on the map');
+  await pressMap({ lat: 46.000005, lon: 15 });
+  await pressButton('Use this point');
+  await saveAndCloseEditor();
+  expect(await getStoredEntries(platform)).toMatchObject([position]);
 });

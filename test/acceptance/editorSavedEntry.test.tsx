@@ -6,6 +6,7 @@ import {
   getMediaFilePaths,
   getStoredEntries,
   saveAndCloseEditor,
+  selectSpecies,
   takePhoto,
   waitForEditorToClose,
 } from '../support/editorActions';
@@ -113,4 +114,18 @@ test('Share sends the title, time and all three coordinate forms, and reports a 
     expect.stringMatching(/^D48\/GK: Y 461\d{3}\.\d X 108\d{3}\.\d$/),
     'Map link: https://www.google.com/maps?q=46.123457,14.500000',
   ]);
+});
+
+test('a title that was saved as suggested follows a corrected species', async () => {
+  await pressButton('Edit');
+  await enterText('Title', '');
+  await pressControl('radio', 'Harvest');
+  await selectSpecies('Red fox');
+  await saveAndCloseEditor();
+
+  await pressButton('Edit');
+  await screen.findByText('The season on 7 Jan 2027, not today');
+  await selectSpecies('Golden jackal');
+  await saveAndCloseEditor();
+  expect(await getStoredEntries(platform)).toMatchObject([{ title: 'Golden jackal' }]);
 });

@@ -89,7 +89,7 @@ test('a protected species is shared without its location unless the user include
 test('a photo without GPS takes the coordinates of its entry', async () => {
   await openEditor({ locationFailure: 'servicesDisabled' });
   await takePhoto();
-  await pressButton('Set');
+  await pressButton('Type in');
   await enterText('Latitude', '46.0569, 14.5058');
   await saveAndCloseEditor();
   expect(await getStoredMedia()).toMatchObject([{ lat: 46.0569, lon: 14.5058 }]);

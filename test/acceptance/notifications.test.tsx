@@ -81,3 +81,16 @@ test('pressing a notification opens Seasons from a cold start and from another s
   await act(async () => platform.seasonNotifier.pressNotification());
   expect(await screen.findByRole('tab', { name: 'Seasons' })).toBeSelected();
 });
+
+test('following one species after switching off does not bring all the others back', async () => {
+  await renderApp(await createFakePlatform());
+  await pressButton('Notifications');
+  await pressControl('switch', 'Season notifications');
+  await screen.findByRole('switch', { name: 'All species', checked: true });
+  await pressControl('switch', 'Season notifications');
+  await screen.findByRole('switch', { name: 'All species', checked: false });
+
+  await pressControl('switch', 'Badger');
+  await screen.findByRole('switch', { name: 'Badger', checked: true });
+  expect(screen.getByRole('switch', { name: 'Red fox' })).not.toBeChecked();
+});

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLocationRequest } from '../../hooks/location/useLocationRequest';
-import type { EntryForm } from '../../services/editor/entryForm';
+import { serializeManualLocation, type EntryForm } from '../../services/editor/entryForm';
 import { applyFix } from '../../services/editor/locationInput';
 import { Button } from '../common/Button';
 import { LocationFailureDialog } from '../location/LocationFailureDialog';
@@ -14,12 +14,12 @@ export function CurrentPositionButton(): ReactElement {
   const { mutate, reset, data, isPending } = useMutation({ mutationFn: useLocationRequest() });
 
   function requestPosition(): void {
-    const previousTexts = String(getValues('location').texts);
+    const previousLocation = serializeManualLocation(getValues('location'));
     mutate(undefined, {
       onSuccess({ fix }) {
         const location = getValues('location');
-        // Coordinates that were typed during the search take priority over its result.
-        if (fix && String(location.texts) === previousTexts) {
+        // A position that was typed or picked during the search takes priority over its result.
+        if (fix && serializeManualLocation(location) === previousLocation) {
           setValue('location', { ...applyFix(location, fix), isAutomatic: false });
         }
       },

@@ -16,17 +16,17 @@ import { Section } from '../common/Section';
 import { CoordinateReadout } from '../location/CoordinateReadout';
 import { CoordinateFields } from './CoordinateFields';
 import { CurrentPositionButton } from './CurrentPositionButton';
+import { MapPositionButton } from './MapPositionButton';
 import { PositionSummary } from './PositionSummary';
 
 export function LocationSection(): ReactElement {
   const { t } = useTranslation();
   const { value: location, setValue, errorMessage } = useEntryField('location');
-  const failure = useAutomaticPosition(location);
+  const emptyStatus = useAutomaticPosition(location);
   const [isExpanded, setIsExpanded] = useState(location.texts !== null);
   const position = resolvePosition(location);
   const swappedLocation = findSwappedLocation(location);
   const hasInvalidText = !position && location.texts !== null;
-  const emptyStatus = location.isAutomatic ? (failure ?? 'searching') : 'missing';
 
   return (
     <Section title={t('editor.fields.location')}>
@@ -67,6 +67,11 @@ export function LocationSection(): ReactElement {
                 }}
               />
             )}
+          </View>
+        )}
+        {(isExpanded || (!position && emptyStatus !== 'searching')) && (
+          <View style={styles.fields}>
+            <MapPositionButton />
             <CurrentPositionButton />
           </View>
         )}

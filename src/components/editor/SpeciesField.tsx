@@ -1,12 +1,17 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import { useLanguage } from '../../hooks/common/useLanguage';
+import { useToday } from '../../hooks/common/useNow';
+import { useEntryField } from '../../hooks/editor/useEntryField';
 import type { AnimalSelection } from '../../services/editor/animalSelection';
 import type { EntryForm } from '../../services/editor/entryForm';
 import { getSpeciesName } from '../../services/species/speciesLookup';
 import { spacing } from '../../theme';
+import { AppText } from '../common/AppText';
 import { Section } from '../common/Section';
 import { SpeciesStatusBadge } from '../seasons/SpeciesStatusBadge';
 import { Silhouette } from '../species/Silhouette';
@@ -16,7 +21,10 @@ import { SpeciesPickerSheet } from './SpeciesPickerSheet';
 export function SpeciesField({ species, animalClass, status }: AnimalSelection): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { getValues, setValue } = useFormContext<EntryForm>();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const { setValue } = useFormContext<EntryForm>();
+  const occurredAt = useEntryField('occurredAt').value;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const classSuffix = animalClass ? ` · ${animalClass.name[language]}` : '';
 
@@ -45,9 +53,14 @@ export function SpeciesField({ species, animalClass, status }: AnimalSelection):
         }
         onPress={() => setIsPickerOpen(true)}
       />
+      {species && !species.protected && !isSameDay(occurredAt, today) && (
+        <AppText variant="caption" color="statusWarning">
+          {t('editor.seasonNotToday', { date: formatDate(occurredAt) })}
+        </AppText>
+      )}
       {isPickerOpen && (
         <SpeciesPickerSheet
-          occurredAt={getValues('occurredAt')}
+          occurredAt={occurredAt}
           hasSelection={!!species}
           onSelect={selectSpecies}
           onClose={() => setIsPickerOpen(false)}

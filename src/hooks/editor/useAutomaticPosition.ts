@@ -1,22 +1,29 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import type { LocationFailure } from '../../platform/device';
 import type { EntryForm, LocationInput } from '../../services/editor/entryForm';
 import { applyFix, isRefinement } from '../../services/editor/locationInput';
+import { useNow } from '../common/useNow';
 import { usePermission } from '../common/usePermission';
 import { useLocationFix } from '../location/useLocationFix';
 
 const SUFFICIENT_ACCURACY_METERS = 10;
+/** A later fix tells where the user has gone since, such as home, and not where the entry began. */
+const SEARCH_TIMEOUT_MS = 5 * 60_000;
 
-/** Fills in the position of a new entry from the GPS. Returns the reason when there is no fix. */
+/** Fills in the position of a new entry from the GPS. Returns the reason while there is none. */
 export function useAutomaticPosition({
   isAutomatic,
   position,
-}: LocationInput): LocationFailure | null {
+}: LocationInput): LocationFailure | 'searching' | 'missing' {
   const { getValues, setValue } = useFormContext<EntryForm>();
   const { requestPermission } = usePermission('location');
   const isAccurate = (position?.accuracyMeters ?? Infinity) <= SUFFICIENT_ACCURACY_METERS;
-  const { fix, failure } = useLocationFix(isAutomatic && !isAccurate);
+  const now = useNow();
+  const [startedAt] = useState(now);
+  const isSearching =
+    isAutomatic && !isAccurate && now.getTime() - startedAt.getTime() < SEARCH_TIMEOUT_MS;
+  const { fix, failure } = useLocationFix(isSearching);
 
   useEffect(() => {
     if (isAutomatic) {
@@ -28,12 +35,13 @@ export function useAutomaticPosition({
     const location = getValues('location');
     if (
       fix &&
+      isSearching &&
       location.isAutomatic &&
       (!location.position || isRefinement(fix, location.position))
     ) {
       setValue('location', applyFix(location, fix));
     }
-  }, [fix, getValues, setValue]);
+  }, [fix, getValues, isSearching, setValue]);
 
-  return failure;
+  return isSearching ? (failure ?? 'searching') : 'missing';
 }

@@ -12,7 +12,7 @@ interface NotificationPrefState {
   isPermissionMissing: boolean;
   isFollowed(speciesId: string): boolean;
   setEnabled(isEnabled: boolean): void;
-  /** Following a species also switches notifications on. */
+  /** While notifications are off, following switches them on for `speciesIds` alone. */
   setFollowed(speciesIds: readonly string[], isFollowed: boolean): void;
 }
 
@@ -26,7 +26,7 @@ export function useNotificationPref(): NotificationPrefState {
     .map(species => species.id);
 
   async function enableNotifications(
-    getSpeciesIds: (currentIds: string[]) => string[],
+    getSpeciesIds: (current: NotificationPref) => string[],
   ): Promise<void> {
     const isGranted = (await seasonNotifier.permission({ request: true })) === 'granted';
     await updateScheduleState(state => ({ ...state, isPermissionMissing: !isGranted }));
@@ -34,7 +34,7 @@ export function useNotificationPref(): NotificationPrefState {
       await updatePref(current => ({
         ...current,
         enabled: true,
-        speciesIds: getSpeciesIds(current.speciesIds),
+        speciesIds: getSpeciesIds(current),
       }));
     }
   }
@@ -46,11 +46,15 @@ export function useNotificationPref(): NotificationPrefState {
     isFollowed: speciesId => !!pref?.enabled && pref.speciesIds.includes(speciesId),
     setEnabled: isEnabled =>
       isEnabled
-        ? enableNotifications(currentIds => (currentIds.length > 0 ? currentIds : gameSpeciesIds))
+        ? enableNotifications(({ speciesIds }) =>
+            speciesIds.length > 0 ? speciesIds : gameSpeciesIds,
+          )
         : updatePref(current => ({ ...current, enabled: false })),
     setFollowed: (speciesIds, isFollowed) =>
       isFollowed
-        ? enableNotifications(currentIds => [...new Set([...currentIds, ...speciesIds])])
+        ? enableNotifications(current => [
+            ...new Set([...(current.enabled ? current.speciesIds : []), ...speciesIds]),
+          ])
         : updatePref(current => ({
             ...current,
             speciesIds: current.speciesIds.filter(id => !speciesIds.includes(id)),

@@ -41,6 +41,9 @@ const PLAIN_PAIRS = [
   /^([^,]+,\d+),([^,]+,\d+)$/,
 ];
 
+/** "46 15.123" and "46, 15" are one angle with minutes or with a stray space, not a pair. */
+const WHOLE_DEGREE_PREFIX = /^\d{1,2}[.,]? /;
+
 function parseMapLink(text: string): CoordinatePair | null {
   const link = text.replace(/%2C/gi, ',').replace(/%20|%2B/gi, ' ');
   const match = LINK_PATTERNS.map(pattern => pattern.exec(link)).find(Boolean);
@@ -83,7 +86,7 @@ function parseLabelledGkPair(text: string): CoordinatePair | null {
 
 function parsePlainPair(text: string): CoordinatePair | null {
   const bareText = text.replace(/^\((.*)\)$/, '$1').replace(/°(?=[\s,;/]|$)/g, '');
-  if (parseDecimal(bareText) !== null) {
+  if (parseDecimal(bareText) !== null || WHOLE_DEGREE_PREFIX.test(bareText)) {
     return null;
   }
   const match = PLAIN_PAIRS.map(pattern => pattern.exec(bareText)).find(Boolean);

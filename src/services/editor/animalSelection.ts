@@ -1,14 +1,16 @@
 import type { Entry } from '../../types/entry';
 import type { AnimalClass, ReferenceContent, Species } from '../../types/reference';
 import { getSpeciesStatus, type SpeciesStatus } from '../seasons/speciesStatus';
-import { findAnimalClass, findSpecies } from '../species/speciesLookup';
+import { findSpecies } from '../species/speciesLookup';
 import { getDetailNames } from './detailNames';
 import type { EntryForm } from './entryForm';
+
+const CLASS_FIELD_NAMES = ['sex', 'ageClass'] as const;
 
 export interface AnimalSelection {
   species?: Species;
   animalClass?: AnimalClass;
-  /** On the entry's date, limited to the season of `animalClass` where one is selected. */
+  /** On the entry's date, limited to the seasons that the selected sex and age class allow. */
   status?: SpeciesStatus;
 }
 
@@ -17,14 +19,20 @@ export function getAnimalSelection(
   form: Pick<EntryForm, 'type' | 'speciesId' | 'sex' | 'ageClass' | 'occurredAt'>,
   savedEntry: Entry | null,
 ): AnimalSelection {
-  const { type, speciesId, sex, ageClass, occurredAt } = form;
+  const { type, speciesId, occurredAt } = form;
   const species = findSpecies(content, speciesId);
   if (!species) {
     return {};
   }
-  const hasClass = sex && ageClass && getDetailNames(type, savedEntry).includes('ageClass');
-  const animalClass = hasClass ? findAnimalClass(species, { sex, ageClass }) : undefined;
-  const seasons = content.seasons.filter(({ id }) => !animalClass || id === animalClass.seasonId);
+  const detailNames = getDetailNames(type, savedEntry);
+  const selectedNames = CLASS_FIELD_NAMES.filter(name => form[name] && detailNames.includes(name));
+  const possibleClasses = species.animalClasses?.filter(candidate =>
+    selectedNames.every(name => candidate[name] === form[name]),
+  );
+  const animalClass = possibleClasses?.length === 1 ? possibleClasses[0] : undefined;
+  const seasons = content.seasons.filter(
+    ({ id }) => possibleClasses?.some(({ seasonId }) => seasonId === id) ?? true,
+  );
   const status = getSpeciesStatus({ ...content, seasons }, species, new Date(occurredAt));
   return { species, animalClass, status };
 }

@@ -61,9 +61,13 @@ export type EntryForm = z.infer<typeof entryFormSchema>;
 
 const FIELD_NAMES = entryFormSchema.keyof().options;
 
+/** The position that the user has typed or picked, as comparable text. */
+export function serializeManualLocation({ isAutomatic, texts, position }: LocationInput): string {
+  return JSON.stringify(isAutomatic ? null : (texts ?? position));
+}
+
 function serializeUserInput(form: EntryForm): string {
-  const { isAutomatic, texts, position } = form.location;
-  const userInput = { ...form, location: isAutomatic ? null : (texts ?? position) };
+  const userInput = { ...form, location: serializeManualLocation(form.location) };
   return JSON.stringify(FIELD_NAMES.map(name => userInput[name]));
 }
 

@@ -1,4 +1,4 @@
-import type { LocationFix } from '../../types/geo';
+import type { GeoPoint, LocationFix } from '../../types/geo';
 import { hasAmbiguousSeparator, parseDecimal } from '../common/parseDecimal';
 import { isWithinBounds, SLOVENIA_BOUNDS } from '../coordinates/coordinateRanges';
 import { DEGREE_DECIMALS, GK_DECIMALS } from '../coordinates/formatCoordinates';
@@ -7,6 +7,9 @@ import { measurePath } from '../coordinates/measurePath';
 import { checkCoordinateRanges, convertPairToPoint } from '../coordinates/parseCoordinateInput';
 import { parseCoordinatePair, type CoordinatePair } from '../coordinates/parseCoordinatePair';
 import type { LocationInput, Position } from './entryForm';
+
+/** A map reports its centre rounded to a pixel, which is up to this far at the picker's zoom. */
+const MAP_ROUNDING_METERS = 2;
 
 /** The contents of the two coordinate fields. */
 export function getCoordinateTexts({ texts, position, system }: LocationInput): [string, string] {
@@ -96,6 +99,14 @@ export function applyFix(
   { lat, lon, accuracyMeters }: LocationFix,
 ): LocationInput {
   return { ...location, position: { lat, lon, accuracyMeters }, texts: null };
+}
+
+/** Confirming a map that was not moved keeps the position and its accuracy. */
+export function applyMapPoint(location: LocationInput, { lat, lon }: GeoPoint): LocationInput {
+  const position = resolvePosition(location);
+  return position && measurePath(position, { lat, lon }).distanceMeters < MAP_ROUNDING_METERS
+    ? location
+    : { ...location, position: { lat, lon }, isAutomatic: false, texts: null };
 }
 
 /** A later fix may make a position more accurate, but must not follow a user who walks away. */

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStoredValue } from '../../hooks/common/useStoredValue';
+import { useMapController } from '../../hooks/map/useMapController';
+import { STORED_MAP_CAMERA } from '../../services/map/mapCamera';
+import { spacing } from '../../theme';
+import type { GeoPoint } from '../../types/geo';
+import { Button } from '../common/Button';
+import { Sheet } from '../common/Sheet';
+import { GroundMap } from '../map/GroundMap';
+
+const INITIAL_ZOOM = 16;
+/** Below this zoom level the crosshair covers more than 400 m. */
+const MIN_SELECTION_ZOOM = 13;
+
+interface PositionPickerSheetProps {
+  /** Without it, the map starts from the camera of the Map tab. */
+  initialPoint: GeoPoint | null;
+  onSelect(point: GeoPoint): void;
+  onClose(): void;
+}
+
+export function PositionPickerSheet({
+  initialPoint,
+  onSelect,
+  onClose,
+}: PositionPickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const controller = useMapController();
+  const { viewport, camera } = controller;
+  const { value, isError } = useStoredValue(STORED_MAP_CAMERA);
+  const storedCamera = isError ? STORED_MAP_CAMERA.defaultValue : value;
+  const point = viewport && viewport.zoom >= MIN_SELECTION_ZOOM ? viewport.center : null;
+
+  return (
+    <Sheet
+      title={t('editor.fields.location')}
+      subtitle={t('editor.location.pickHint')}
+      hasOwnScroll
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('editor.location.usePoint')}
+          isDisabled={!point}
+          onPress={() => point && onSelect(point)}
+        />
+      }
+    >
+      <View style={styles.map}>
+        <GroundMap
+          controller={controller}
+          initialCamera={initialPoint ? { center: initialPoint, zoom: INITIAL_ZOOM } : storedCamera}
+          hasCrosshair
+          onPress={camera.showPoint}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, marginHorizontal: -spacing.lg },
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common/Screen';
-import { ListExchangeActions } from '../components/exchange/ListExchangeActions';
+import { ListActions } from '../components/lists/ListActions';
 import { ListEntries } from '../components/lists/ListEntries';
 import { ListOptionsButton } from '../components/lists/ListOptionsButton';
 import { QueryFallback } from '../components/lists/QueryFallback';
@@ -13,16 +13,18 @@ export default function ListDetailScreen({
   navigation,
 }: StackScreenProps<'ListDetail'>): ReactElement {
   const { t } = useTranslation();
+  const { listId } = route.params;
   const summariesQuery = useListSummaries();
-  const summary = summariesQuery.data?.find(({ list }) => list.id === route.params.listId);
+  const summary = summariesQuery.data?.find(({ list }) => list.id === listId);
+  const addEntry = (): void => navigation.navigate('EntryEditor', { preset: { listId } });
   return (
     <Screen
       title={summary?.list.name ?? t('navigation.Lists')}
       actions={summary && <ListOptionsButton {...summary} onDeleted={navigation.goBack} />}
-      footer={summary && <ListExchangeActions {...summary} />}
+      footer={summary && <ListActions {...summary} onAddEntry={addEntry} />}
     >
       {summary ? (
-        <ListEntries key={summary.list.id} {...summary} />
+        <ListEntries key={listId} {...summary} onAddEntry={addEntry} />
       ) : (
         <QueryFallback query={summariesQuery} notFoundTitle={t('lists.notFound')} />
       )}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { loadUnsavedDrafts } from '../../src/services/editor/entryDrafts';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import {
@@ -9,7 +9,14 @@ import {
   takePhoto,
   waitForEditorToClose,
 } from '../support/editorActions';
-import { enterText, pressButton, renderApp, restartApp, updateDevice } from '../support/renderApp';
+import {
+  enterText,
+  openDrawerItem,
+  pressButton,
+  renderApp,
+  restartApp,
+  updateDevice,
+} from '../support/renderApp';
 
 let platform;
 
@@ -77,4 +84,23 @@ test('removing a photo that was never saved deletes its file', async () => {
   await saveAndCloseEditor();
   expect(getMediaFilePaths(platform)).toEqual([]);
   expect(await platform.database.executeQuery('SELECT id FROM media')).toEqual([]);
+});
+
+test('a list offers its unsaved draft until the draft is saved', async () => {
+  await saveAndCloseEditor();
+  await openNewEntry();
+  await enterText('Title', 'Old buck');
+  await restartApp(platform);
+  // The message of another save replaces the offer at start-up.
+  await openNewEntry();
+  await saveAndCloseEditor();
+  await pressButton('Back');
+
+  await openDrawerItem('Lists');
+  await pressButton(/^My entries/);
+  await screen.findByLabelText('Add entry');
+  await pressButton('Continue');
+  await screen.findByDisplayValue('Old buck');
+  await saveAndCloseEditor();
+  await waitFor(() => expect(screen.queryByText(/^Not saved yet/) === null).toBe(true));
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { enterText, openTab, pressButton, pressControl, renderApp } from '../support/renderApp';
 
@@ -30,4 +30,15 @@ test('a game species shows its facts and season, and links to its protected look
     screen.getByText('This species is protected and has no hunting season.'),
   ).toBeOnTheScreen();
   expect(screen.queryByRole('switch')).toBeNull();
+  expect(screen.queryByText('Open')).toBeNull();
+});
+
+test('a double tap on a species opens one screen', async () => {
+  const card = await screen.findByText('Badger');
+  await act(async () => {
+    fireEvent.press(card);
+    fireEvent.press(card);
+  });
+  await pressButton('Back');
+  expect(screen.getByRole('tab', { name: 'Game' })).toBeSelected();
 });

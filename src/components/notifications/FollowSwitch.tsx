@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../context/PlatformContext';
 import { useNotificationPref } from '../../hooks/notifications/useNotificationPref';
@@ -12,6 +12,7 @@ export function FollowSwitch({ species }: { species: Species }): ReactElement {
   const { t } = useTranslation();
   const { referenceContent } = usePlatform();
   const { isFollowed, isPermissionMissing, setFollowed } = useNotificationPref();
+  const [wasPressed, setWasPressed] = useState(false);
   return (
     <>
       <RowGroup>
@@ -24,10 +25,15 @@ export function FollowSwitch({ species }: { species: Species }): ReactElement {
               : t('notifications.toggleHint')
           }
           value={isFollowed(species.id)}
-          onValueChange={value => setFollowed([species.id], value)}
+          onValueChange={value => {
+            setWasPressed(true);
+            setFollowed([species.id], value);
+          }}
         />
       </RowGroup>
-      {isPermissionMissing && <PermissionBanner message={t('notifications.permissionHint')} />}
+      {wasPressed && isPermissionMissing && (
+        <PermissionBanner message={t('notifications.permissionHint')} />
+      )}
     </>
   );
 }

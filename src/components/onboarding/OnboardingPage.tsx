@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { Button, type ButtonProps } from '../common/Button';
 import { ScrollContent } from '../common/ScrollContent';
 
@@ -28,5 +28,10 @@ export function OnboardingPage({ actions, children }: OnboardingPageProps): Reac
 const styles = StyleSheet.create({
   page: { flex: 1 },
   content: { justifyContent: 'center' },
-  actions: { gap: spacing.sm, padding: spacing.lg },
+  actions: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 });

@@ -37,21 +37,22 @@ export function SeasonRow({ status, date, hasBadge }: SeasonRowProps): ReactElem
     remainingDayCount === null ? '' : ` · ${formatCountdown(isOpen, remainingDayCount, t)}`;
   return (
     <View style={styles.row}>
-      <Row>
-        <View style={styles.text}>
-          {season.subgroup && <AppText>{capitalizeFirstLetter(season.subgroup[language])}</AppText>}
-          <AppText variant="caption" color="headingText">
-            {remainingDayCount === null ? t('seasons.allYear') : period}
-            <AppText
-              variant="caption"
-              color={remainingDayCount === 0 ? 'statusWarning' : 'hintText'}
-            >
-              {countdownSuffix}
+      <View>
+        {(season.subgroup || hasBadge) && (
+          <Row>
+            <AppText style={styles.subgroup}>
+              {capitalizeFirstLetter(season.subgroup?.[language] ?? '')}
             </AppText>
+            {hasBadge && <SeasonBadge status={status} />}
+          </Row>
+        )}
+        <AppText variant="caption" color="headingText">
+          {remainingDayCount === null ? t('seasons.allYear') : period}
+          <AppText variant="caption" color={remainingDayCount === 0 ? 'statusWarning' : 'hintText'}>
+            {countdownSuffix}
           </AppText>
-        </View>
-        {hasBadge && <SeasonBadge status={status} />}
-      </Row>
+        </AppText>
+      </View>
       <YearBar status={status} date={date} />
       {season.note && (
         <AppText variant="caption" color="statusWarning">
@@ -63,6 +64,6 @@ export function SeasonRow({ status, date, hasBadge }: SeasonRowProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs },
-  text: { flex: 1 },
+  row: { gap: spacing.xs, paddingTop: 2 },
+  subgroup: { flex: 1 },
 });

@@ -10,7 +10,10 @@ interface LookAlikesProps {
   statuses: readonly SpeciesStatus[];
 }
 
-/** Links a game species to its protected look-alikes, and a protected one back to the game species. */
+/**
+ * Links a game species to its protected look-alikes, and a protected one back to the game species.
+ * The screen of a protected species never shows an "Open" badge, which could be read as its own.
+ */
 export function LookAlikes({ species, statuses }: LookAlikesProps): ReactElement | null {
   const { t } = useTranslation();
   const lookAlikeStatuses = statuses.filter(
@@ -23,7 +26,7 @@ export function LookAlikes({ species, statuses }: LookAlikesProps): ReactElement
   return (
     <Section title={species.protected ? t('game.gameLookAlikes') : t('game.protectedLookAlikes')}>
       {lookAlikeStatuses.map(status => (
-        <SpeciesCard key={status.species.id} status={status} />
+        <SpeciesCard key={status.species.id} status={status} hasBadge={!species.protected} />
       ))}
     </Section>
   );

@@ -4,15 +4,24 @@ import type { SpeciesStatus } from '../../services/seasons/speciesStatus';
 import { Card } from '../common/Card';
 import { SpeciesSummary } from './SpeciesSummary';
 
-export const SpeciesCard = memo(({ status }: { status: SpeciesStatus }): ReactElement => {
+interface SpeciesCardProps {
+  status: SpeciesStatus;
+  hasBadge?: boolean;
+}
+
+export const SpeciesCard = memo(({ status, hasBadge }: SpeciesCardProps): ReactElement => {
   const navigation = useNavigation();
+
+  function openSpecies(): void {
+    // The screen has lost focus by the second press of a double tap.
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.push('SpeciesDetail', { speciesId: status.species.id }));
+    }
+  }
+
   return (
-    <Card
-      onPress={() =>
-        navigation.dispatch(StackActions.push('SpeciesDetail', { speciesId: status.species.id }))
-      }
-    >
-      <SpeciesSummary status={status} />
+    <Card onPress={openSpecies}>
+      <SpeciesSummary status={status} hasBadge={hasBadge} />
     </Card>
   );
 });

@@ -11,10 +11,15 @@ import { SpeciesIcon } from './SpeciesIcon';
 interface SpeciesSummaryProps {
   status: SpeciesStatus;
   isLarge?: boolean;
+  hasBadge?: boolean;
 }
 
 /** Icon, name, Latin name and status badge. The badge moves below the names when space is short. */
-export function SpeciesSummary({ status, isLarge }: SpeciesSummaryProps): ReactElement {
+export function SpeciesSummary({
+  status,
+  isLarge,
+  hasBadge = true,
+}: SpeciesSummaryProps): ReactElement {
   const language = useLanguage();
   return (
     <Row gap="md">
@@ -28,7 +33,7 @@ export function SpeciesSummary({ status, isLarge }: SpeciesSummaryProps): ReactE
             {status.species.latin}
           </AppText>
         </View>
-        <SpeciesStatusBadge status={status} />
+        {hasBadge && <SpeciesStatusBadge status={status} />}
       </Row>
     </Row>
   );

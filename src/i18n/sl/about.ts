@@ -13,7 +13,7 @@ export const about = {
     entries: {
       title: 'Seznami, fotografije in posnetki',
       message:
-        'Ostanejo v tem telefonu, razen če jih delite ali izvozite oziroma imate vklopljeno varnostno kopiranje telefona. Računa in sledenja ni.',
+        'Ostanejo v tem telefonu, razen če jih delite ali izvozite oziroma imate vklopljeno varnostno kopiranje telefona. Registracije in sledenja ni.',
     },
     group: {
       title: 'Skupina',

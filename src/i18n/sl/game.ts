@@ -10,7 +10,7 @@ export const game = {
   protectedSpecies: 'Zavarovane vrste',
   noMatch: 'Nobena vrsta ne ustreza',
   noMatchHint:
-    'Preverite črkovanje in filtre. Zalaz navaja vse lovne vrste; druge živali nimajo lovne dobe.',
+    'Preverite zapis in filtre. Zalaz navaja vse lovne vrste; druge živali nimajo lovne dobe.',
   showAll: 'Pokaži vse vrste',
   seasonToday: 'Lovna doba danes, {{date}}',
   protectedNotice: 'Vrsta je zavarovana in nima lovne dobe.',

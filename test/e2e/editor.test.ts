@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import piexif from 'piexifjs';
+import { findSeriousViolations } from './support/findSeriousViolations';
 import { openPreview } from './support/openPreview';
 
 async function openEditor() {
@@ -89,4 +90,14 @@ test('a pinch zooms a photo', async () => {
     await photo.elementHandle(),
   );
   expect((await photo.boundingBox()).x).toBeLessThan(0);
+});
+
+test('axe has no serious finding in the editor with an error shown', async () => {
+  const { page, pressButton } = await openEditor();
+  await page.getByRole('radio', { name: 'Harvest' }).click();
+  await page.getByLabel('Weight (kg)').fill('1.500');
+  await pressButton('Change');
+  await pressButton('Save');
+  await page.getByRole('alert').waitFor();
+  expect(await findSeriousViolations(page)).toEqual([]);
 });

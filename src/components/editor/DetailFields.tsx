@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DetailName } from '../../services/editor/detailNames';
-import { spacing } from '../../theme';
 import { Row } from '../common/Row';
 import { FormTextField, type FormTextFieldProps } from './FormTextField';
 
@@ -22,7 +21,7 @@ export function DetailFields({
 }): ReactElement | null {
   const fields = FIELDS.filter(({ name }) => detailNames.includes(name));
   return fields.length === 0 ? null : (
-    <Row isWrapping style={styles.fields}>
+    <Row gap="lg" isWrapping style={styles.fields}>
       {fields.map(fieldProps => (
         <FormTextField key={fieldProps.name} {...fieldProps} style={styles.field} />
       ))}
@@ -31,6 +30,6 @@ export function DetailFields({
 }
 
 const styles = StyleSheet.create({
-  fields: { alignItems: 'flex-start', rowGap: spacing.lg },
+  fields: { alignItems: 'flex-start' },
   field: { flexGrow: 1, flexBasis: '45%' },
 });

@@ -15,10 +15,7 @@ export function PositionSummary({ position }: { position: Position }): ReactElem
   const { accuracyMeters } = position;
   const accuracyText =
     accuracyMeters !== undefined &&
-    t('editor.location.accuracy', { distance: formatDistance(accuracyMeters) }).replace(
-      / /g,
-      '\u00a0',
-    );
+    t('entries.accuracy', { distance: formatDistance(accuracyMeters) }).replace(/ /g, '\u00a0');
   const isPoor = (accuracyMeters ?? 0) > POOR_ACCURACY_METERS;
   return (
     <AppText variant="label" color={isPoor ? 'statusWarning' : 'statusOpen'}>

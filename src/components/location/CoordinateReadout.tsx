@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../context/PlatformContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { formatCoordinates } from '../../services/coordinates/formatCoordinates';
+import {
+  formatCoordinates,
+  formatDisplayedCoordinates,
+} from '../../services/coordinates/formatCoordinates';
 import { spacing } from '../../theme';
 import { COORDINATE_FORMATS, type CoordinateFormat, type GeoPoint } from '../../types/geo';
 import { AppText } from '../common/AppText';
@@ -25,9 +28,10 @@ function CoordinateRow({ point, format }: CoordinateRowProps): ReactElement | nu
     return null;
   }
   const formatName = t(`location.formats.${format}`);
+  const displayedText = formatDisplayedCoordinates(point, format);
   return (
     <Touchable
-      aria-label={t('location.copy', { formatName, text })}
+      aria-label={t('location.copy', { formatName, text: displayedText })}
       onPress={() => {
         clipboard.setText(text);
         showSnackbar({ message: t('common.copied') });
@@ -43,7 +47,7 @@ function CoordinateRow({ point, format }: CoordinateRowProps): ReactElement | nu
         numberOfLines={format === 'mapLink' ? 1 : undefined}
         style={styles.value}
       >
-        {text.replace('https://www.', '').replace(/([XY]) /g, '$1\u00a0')}
+        {displayedText}
       </AppText>
       <Icon name="content-copy" size={20} color="accent" />
     </Touchable>

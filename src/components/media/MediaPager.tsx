@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../context/SettingsContext';
 import { useFormatters } from '../../hooks/common/useFormatters';
-import { formatCoordinates, formatWgs } from '../../services/coordinates/formatCoordinates';
+import { formatDisplayedCoordinates } from '../../services/coordinates/formatCoordinates';
 import type { MediaItem } from '../../services/media/mediaFiles';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -44,8 +44,7 @@ export function MediaPager({ items, index, onChange }: MediaPagerProps): ReactEl
         </AppText>
         {lat !== null && lon !== null && (
           <AppText variant="caption" color="hintText" isCentered isTabular>
-            {(coordinateFormat === 'gk' && formatCoordinates({ lat, lon }, 'gk')) ||
-              formatWgs({ lat, lon })}
+            {formatDisplayedCoordinates({ lat, lon }, coordinateFormat === 'gk' ? 'gk' : 'wgs')}
           </AppText>
         )}
       </View>

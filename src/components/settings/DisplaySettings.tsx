@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../context/SettingsContext';
-import { formatCoordinates } from '../../services/coordinates/formatCoordinates';
+import { formatDisplayedCoordinates } from '../../services/coordinates/formatCoordinates';
 import { LANGUAGE_PREFERENCES } from '../../services/settings/settings';
 import { COORDINATE_FORMATS, type GeoPoint } from '../../types/geo';
 import { RadioRow } from '../common/RadioRow';
@@ -22,7 +22,7 @@ export function DisplaySettings(): ReactElement {
             <RadioRow
               key={coordinateFormat}
               title={t(`location.formats.${coordinateFormat}`)}
-              subtitle={formatCoordinates(EXAMPLE_POINT, coordinateFormat) ?? undefined}
+              subtitle={formatDisplayedCoordinates(EXAMPLE_POINT, coordinateFormat)}
               isSelected={coordinateFormat === settings.coordinateFormat}
               onPress={() => updateSettings({ coordinateFormat })}
             />

@@ -64,7 +64,6 @@ export const editor = {
     pickHint: 'Tap the spot, or drag it under the cross.',
     usePoint: 'Use this point',
     useCurrent: 'Use my location',
-    accuracy: 'GPS ±{{distance}}',
     selected: 'Chosen point',
     pasteHint: 'You can also paste both coordinates or a map link.',
     reversed: 'The two values seem to be in the wrong order.',

@@ -65,7 +65,6 @@ export const editor = {
     pickHint: 'Dotaknite se točke ali jo povlecite pod križec.',
     usePoint: 'Uporabi to točko',
     useCurrent: 'Uporabi mojo lokacijo',
-    accuracy: 'GPS ±{{distance}}',
     selected: 'Izbrana točka',
     pasteHint: 'Prilepite lahko tudi obe koordinati ali povezavo do zemljevida.',
     reversed: 'Videti je, da sta vrednosti v napačnem vrstnem redu.',

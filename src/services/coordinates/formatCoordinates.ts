@@ -22,3 +22,10 @@ function formatGk(point: GeoPoint): string | null {
 export function formatCoordinates(point: GeoPoint, format: CoordinateFormat): string | null {
   return { wgs: formatWgs, gk: formatGk, mapLink: formatMapLink }[format](point);
 }
+
+/** For the screen: a link has no scheme, and WGS84 replaces `gk` outside the D48/GK range. */
+export function formatDisplayedCoordinates(point: GeoPoint, format: CoordinateFormat): string {
+  return (formatCoordinates(point, format) ?? formatWgs(point))
+    .replace('https://www.', '')
+    .replace(/([XY]) /g, '$1\u00a0');
+}

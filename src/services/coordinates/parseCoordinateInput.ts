@@ -1,7 +1,13 @@
 import type { GeoPoint } from '../../types/geo';
+import { hasAmbiguousSeparator, parseDecimal } from '../common/parseDecimal';
 import { isValidGkEasting, isValidGkNorthing } from './coordinateRanges';
 import { convertGkToWgs } from './gkConversion';
 import { parseCoordinatePair, type CoordinatePair } from './parseCoordinatePair';
+
+/** "86.741" groups thousands: a northing of 86 m would be far south of Slovenia. */
+export function parseGkMeters(text: string): number | null {
+  return parseDecimal(hasAmbiguousSeparator(text) ? text.replace(/[.,]/, '') : text);
+}
 
 /** Whether each value of the pair is within the range of its axis. NaN is not. */
 export function checkCoordinateRanges({

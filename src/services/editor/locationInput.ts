@@ -1,10 +1,14 @@
 import type { GeoPoint, LocationFix } from '../../types/geo';
-import { hasAmbiguousSeparator, parseDecimal } from '../common/parseDecimal';
+import { parseDecimal } from '../common/parseDecimal';
 import { isWithinBounds, SLOVENIA_BOUNDS } from '../coordinates/coordinateRanges';
 import { DEGREE_DECIMALS, GK_DECIMALS } from '../coordinates/formatCoordinates';
 import { convertWgsToGk } from '../coordinates/gkConversion';
 import { measurePath } from '../coordinates/measurePath';
-import { checkCoordinateRanges, convertPairToPoint } from '../coordinates/parseCoordinateInput';
+import {
+  checkCoordinateRanges,
+  convertPairToPoint,
+  parseGkMeters,
+} from '../coordinates/parseCoordinateInput';
 import { parseCoordinatePair, type CoordinatePair } from '../coordinates/parseCoordinatePair';
 import type { LocationInput, Position } from './entryForm';
 
@@ -44,16 +48,11 @@ export function splitPastedPair(location: LocationInput): LocationInput {
     : location;
 }
 
-/** "86.741" groups thousands: a northing of 86 m would be far south of Slovenia. */
-function parseMeters(text: string): number | null {
-  return parseDecimal(hasAmbiguousSeparator(text) ? text.replace(/[.,]/, '') : text);
-}
-
 function parseTypedPair(location: LocationInput): CoordinatePair {
   const splitLocation = splitPastedPair(location);
   const { system } = splitLocation;
   const [first, second] = getCoordinateTexts(splitLocation).map(
-    system === 'gk' ? parseMeters : parseDecimal,
+    system === 'gk' ? parseGkMeters : parseDecimal,
   );
   return { system, values: [first ?? NaN, second ?? NaN] };
 }

@@ -117,8 +117,7 @@ test('an entry begun without a signal does not get the position of a much later 
 test('without the location permission, the position is picked on the map', async () => {
   const platform = await openEditor({ permissions: { location: 'blocked' } });
   await pressButton('Pick on the map');
-  await screen.findByTestId('map');
-  expect(screen.getByLabelText('Use this point')).toBeDisabled();
+  expect(await screen.findByLabelText('Zoom in to pick a point')).toBeDisabled();
   await pressMap({ lat: 46.0569, lon: 14.5058 });
   await pressButton('Use this point');
   await saveAndCloseEditor();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStoredValue } from '../../hooks/common/useStoredValue';
 import { useMapController } from '../../hooks/map/useMapController';
 import { STORED_MAP_CAMERA } from '../../services/map/mapCamera';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import type { GeoPoint } from '../../types/geo';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
@@ -41,7 +41,7 @@ export function PositionPickerSheet({
       onClose={onClose}
       footer={
         <Button
-          label={t('editor.location.usePoint')}
+          label={t(viewport && !point ? 'editor.location.zoomIn' : 'editor.location.usePoint')}
           isDisabled={!point}
           onPress={() => point && onSelect(point)}
         />
@@ -60,5 +60,11 @@ export function PositionPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, marginHorizontal: -spacing.lg },
+  map: {
+    flex: 1,
+    marginHorizontal: -spacing.lg,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
 });

@@ -62,6 +62,7 @@ export const editor = {
     system: 'Coordinate system',
     pickOnMap: 'Pick on the map',
     pickHint: 'Tap the spot, or drag it under the cross.',
+    zoomIn: 'Zoom in to pick a point',
     usePoint: 'Use this point',
     useCurrent: 'Use my location',
     selected: 'Chosen point',

@@ -63,6 +63,7 @@ export const editor = {
     system: 'Koordinatni sistem',
     pickOnMap: 'Izberi na zemljevidu',
     pickHint: 'Dotaknite se točke ali jo povlecite pod križec.',
+    zoomIn: 'Najprej približajte',
     usePoint: 'Uporabi to točko',
     useCurrent: 'Uporabi mojo lokacijo',
     selected: 'Izbrana točka',

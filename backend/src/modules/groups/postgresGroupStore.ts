@@ -3,7 +3,8 @@ import { MAX_POINTS_PER_GROUP, POINT_LIFETIME_MS } from '../../../../contracts/g
 import { createDatabase } from '../../database/createDatabase';
 import type { GroupStore } from './groupStore';
 
-const MAX_CODES_PER_QUERY = 100;
+/** Small batches let PostgreSQL work on one while the replies of another are being sent. */
+const MAX_CODES_PER_QUERY = 16;
 
 const SELECT_POINT_LISTS = `
   SELECT concat(

@@ -1,5 +1,5 @@
 import { normalizeIP } from '@fastify/rate-limit';
-import type { FastifyInstance, onRequestHookHandler } from 'fastify';
+import type { FastifyInstance, preHandlerHookHandler } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import {
@@ -20,11 +20,14 @@ import { joinGroup, removePoint, sharePoint } from './service';
 
 const ERROR_RESPONSES = { '4xx': errorResponseSchema, 503: errorResponseSchema };
 
-function createCodeLimitHook(codeLimits: CodeLimits): onRequestHookHandler {
+type GroupParams = z.infer<typeof groupParamsSchema>;
+
+/** The hook runs after validation, when `code` is in its normalized form. */
+function createCodeLimitHook(codeLimits: CodeLimits): preHandlerHookHandler {
   const recordCodeUse = createCodeLimiter(codeLimits);
   return (request, reply, done) => {
-    const code = groupParamsSchema.safeParse(request.params).data?.code;
-    const retryAfterSeconds = code && recordCodeUse(normalizeIP(request.ip), code, Date.now());
+    const { code } = request.params as GroupParams;
+    const retryAfterSeconds = recordCodeUse(normalizeIP(request.ip), code, Date.now());
     if (retryAfterSeconds) {
       void reply.header('retry-after', retryAfterSeconds);
       throw new HttpError(429, 'code: too many different codes from this address');
@@ -38,7 +41,7 @@ export async function registerGroupRoutes(
   { groupStore, codeLimits }: { groupStore: GroupStore; codeLimits: CodeLimits },
 ): Promise<void> {
   const typedApp = app.withTypeProvider<ZodTypeProvider>();
-  app.addHook('onRequest', createCodeLimitHook(codeLimits));
+  app.addHook('preHandler', createCodeLimitHook(codeLimits));
 
   typedApp.post('/groups/:code/join', {
     schema: {
@@ -74,7 +77,7 @@ export async function registerGroupRoutes(
   });
 
   // Fastify sends a JSON string as it is, so the response schema only documents this route.
-  app.get<{ Params: z.infer<typeof groupParamsSchema> }>('/groups/:code/points', {
+  app.get<{ Params: GroupParams }>('/groups/:code/points', {
     schema: {
       summary: 'List the unexpired points',
       params: groupParamsSchema,

@@ -1,4 +1,5 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, usePhotoOutput, useVideoOutput, type Recorder } from 'react-native-vision-camera';
 import type { CameraViewProps, VideoRecording } from '../camera';
@@ -37,6 +38,15 @@ export function NativeCameraView({
     enableAudio: mode === 'video',
     targetBitRate: VIDEO_BITS_PER_SECOND,
   });
+
+  // The auto-lock, which can be shorter than a recording, would end it.
+  useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
+    activateKeepAwake();
+    return deactivateKeepAwake;
+  }, [isActive]);
 
   useImperativeHandle(ref, () => ({
     async takePhoto({ isFlashEnabled }) {

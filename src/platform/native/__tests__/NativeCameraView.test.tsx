@@ -1,9 +1,14 @@
-import { render } from '@testing-library/react-native';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Camera, usePhotoOutput, useVideoOutput } from 'react-native-vision-camera';
 import type { CameraHandle } from '../../camera';
 import { NativeCameraView } from '../NativeCameraView';
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   usePhotoOutput: jest.fn(),
@@ -86,4 +91,20 @@ test('is ready when the session starts, and again when a running session is reco
   cameraProps.onConfigured();
   expect(onReady).toHaveBeenCalledTimes(2);
   expect(cameraProps.onError).toBe(onError);
+});
+
+test('keeps the screen awake only while it is active and mounted', () => {
+  jest.clearAllMocks();
+  const getCallCounts = () =>
+    [activateKeepAwake, deactivateKeepAwake].map(({ mock }) => mock.calls.length);
+
+  renderCamera('video');
+  expect(getCallCounts()).toEqual([1, 0]);
+
+  screen.rerender(<NativeCameraView mode="video" isActive={false} />);
+  expect(getCallCounts()).toEqual([1, 1]);
+
+  screen.rerender(<NativeCameraView mode="video" isActive />);
+  screen.unmount();
+  expect(getCallCounts()).toEqual([2, 2]);
 });

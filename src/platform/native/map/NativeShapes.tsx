@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import { Circle, Polygon, Polyline } from 'react-native-maps';
 import type { MapCircle, MapPolygon, MapPolyline } from '../../map';
 import { convertToLatLng } from './nativeGeometry';
@@ -34,7 +35,8 @@ export const NativeCircle = memo(({ circle }: { circle: MapCircle }) => (
     center={convertToLatLng(circle.center)}
     radius={circle.radiusMeters}
     strokeColor={circle.strokeColor}
-    strokeWidth={circle.strokeWidth}
+    // Android takes this width in pixels, unlike those of the other shapes.
+    strokeWidth={circle.strokeWidth * (Platform.OS === 'android' ? PixelRatio.get() : 1)}
     fillColor={circle.fillColor}
     zIndex={Z_INDEXES.circle}
   />

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import { UrlTile, WMSTile } from 'react-native-maps';
 import { MAP_TILE_SIZE, type MapTileLayer } from '../../map';
 
@@ -8,6 +9,13 @@ const BOTTOM_Z_INDEX = -100;
 interface NativeTileLayerProps {
   layer: MapTileLayer;
   layerIndex: number;
+}
+
+/** iOS measures a tile in pixels, and covers a denser screen with tiles of higher zoom levels. */
+function getTileSize(): number {
+  return Platform.OS === 'ios'
+    ? PixelRatio.getPixelSizeForLayoutSize(MAP_TILE_SIZE)
+    : MAP_TILE_SIZE;
 }
 
 /**
@@ -25,7 +33,7 @@ export const NativeTileLayer = memo(({ layer, layerIndex }: NativeTileLayerProps
     <TileOverlay
       key={urlTemplate}
       urlTemplate={urlTemplate}
-      tileSize={MAP_TILE_SIZE}
+      tileSize={getTileSize()}
       maximumNativeZ={layer.maxNativeZoom}
       zIndex={BOTTOM_Z_INDEX + layerIndex}
     />

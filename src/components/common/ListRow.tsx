@@ -17,6 +17,8 @@ export interface ListRowProps {
   role?: 'button' | 'link' | 'switch' | 'radio';
   isChecked?: boolean;
   isDisabled?: boolean;
+  /** Takes only the width of its content. On a phone, a growing row fills a whole wrapping line. */
+  isInline?: boolean;
 }
 
 export function ListRow({
@@ -29,11 +31,12 @@ export function ListRow({
   role = 'button',
   isChecked,
   isDisabled,
+  isInline,
 }: ListRowProps): ReactElement {
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color="headingText" />)}
-      <View style={styles.text}>
+      <View style={[styles.text, !isInline && styles.growing]}>
         <AppText>{title}</AppText>
         {!!subtitle && (
           <AppText variant="caption" color="hintText">
@@ -67,5 +70,6 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: spacing.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexShrink: 1 },
+  growing: { flexGrow: 1 },
 });

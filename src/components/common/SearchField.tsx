@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, radii, spacing, typography } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { INPUT_COLOR_PROPS } from './inputColors';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -29,9 +30,7 @@ export function SearchField({
         value={value}
         onChangeText={onChangeText}
         placeholder={placeholder}
-        placeholderTextColor={colors.hintText}
-        selectionColor={colors.accent}
-        keyboardAppearance="dark"
+        {...INPUT_COLOR_PROPS}
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus={autoFocus}

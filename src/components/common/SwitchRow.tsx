@@ -6,7 +6,7 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'leading' | 'isDisabled'
+  'title' | 'subtitle' | 'icon' | 'leading' | 'isDisabled' | 'isInline'
 > {
   value: boolean;
   onValueChange(value: boolean): void;

@@ -10,6 +10,7 @@ import {
 import { colors, MIN_TOUCH_SIZE, radii, spacing, typography } from '../../theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { INPUT_COLOR_PROPS } from './inputColors';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -33,9 +34,9 @@ export function TextField({
       </AppText>
       <TextInput
         aria-label={label}
-        placeholderTextColor={colors.hintText}
-        selectionColor={colors.accent}
-        keyboardAppearance="dark"
+        {...INPUT_COLOR_PROPS}
+        // iOS brings a multiline field above the keyboard only when the field itself cannot scroll.
+        scrollEnabled={false}
         {...inputProps}
         style={[
           styles.input,

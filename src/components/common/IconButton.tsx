@@ -27,6 +27,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable
       onPress={onPress}
       style={[styles.button, style]}
     >

@@ -6,10 +6,13 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useDoubleTapGuard } from '../../hooks/common/useDoubleTapGuard';
 import { MIN_TOUCH_SIZE } from '../../theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress(): void;
+  /** Counts every one of several quick taps, as a stepper must. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -19,14 +22,16 @@ export function Touchable({
   style,
   disabled,
   onPress,
+  isRepeatable = false,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const pressHandlers = useDoubleTapGuard(onPress, isRepeatable);
   return (
     <Pressable
       role="button"
       {...pressableProps}
       disabled={disabled}
-      onPress={() => onPress()}
+      {...pressHandlers}
       style={({ pressed }) => [
         styles.target,
         style,

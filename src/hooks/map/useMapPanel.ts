@@ -13,7 +13,7 @@ import { useSelectedEntry } from './useSelectedEntry';
 
 type MapPanel =
   | { kind: 'entry'; entryId: string }
-  | { kind: 'wind'; entryId: string; time?: Date }
+  | { kind: 'wind'; entryId: string; time: Date }
   | { kind: 'ground'; ground: HuntingGround }
   | { kind: 'cluster'; bounds: GeoBounds }
   | { kind: 'search' }
@@ -52,7 +52,10 @@ export function useMapPanel({ camera, viewport }: MapController): MapPanelState 
 
   const showEntry = useCallback<MapPanelState['showEntry']>(
     (entry, kind = 'entry') => {
-      setPanel({ kind, entryId: entry.id });
+      const entryId = entry.id;
+      setPanel(
+        kind === 'wind' ? { kind, entryId, time: new Date(entry.occurredAt) } : { kind, entryId },
+      );
       camera.showPoint(entry);
     },
     [camera],

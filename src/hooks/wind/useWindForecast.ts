@@ -30,7 +30,7 @@ export function useWindForecast({
   if (panel?.kind !== 'wind' || !entry) {
     return null;
   }
-  const hourIndex = getHourIndex(startTime, panel.time ?? new Date(entry.occurredAt));
+  const hourIndex = getHourIndex(startTime, panel.time);
   const selectedTime = addHours(startTime, hourIndex);
   return {
     entry,

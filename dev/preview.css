@@ -80,6 +80,7 @@ textarea[dir] {
   gap: 10px;
   width: 330px;
   max-height: 96vh;
+  scrollbar-width: thin;
   overflow-y: auto;
 }
 .workbench h1 {
@@ -120,4 +121,13 @@ textarea[dir] {
 }
 .workbench button {
   cursor: pointer;
+}
+@media (width >= 1200px) and (height < 860px) {
+  .workbench aside {
+    grid-template-columns: 1fr 1fr;
+    width: 670px;
+  }
+  .workbench h1 {
+    grid-column: 1 / -1;
+  }
 }

@@ -28,6 +28,8 @@ export default defineConfig(({ mode }) => {
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
+      // The dependency scan does not follow workers.
+      include: ['sql.js'],
       rolldownOptions: { resolve: { extensions: EXTENSIONS }, transform: { define } },
     },
     build: { outDir: '../build/preview', emptyOutDir: true, chunkSizeWarningLimit: 4_000 },

@@ -1,12 +1,9 @@
-import { clear, createStore, del, entries, get, set } from 'idb-keyval';
-import initSqlJs from 'sql.js';
-import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import { wrap } from 'comlink';
+import { clear, createStore, del, entries, set } from 'idb-keyval';
 import type { Clock } from '../../src/platform/device';
 import type { Database, FileSystem, KeyValueStore } from '../../src/platform/storage';
 import { createMemoryFileSystem, type MemoryFile } from '../../test/fakes/memoryFileSystem';
-import { createSqlJsDatabase } from '../../test/fakes/sqlJsDatabase';
 
-const databaseStore = createStore('zalaz-database', 'snapshots');
 const fileStore = createStore('zalaz-files', 'files');
 
 export const browserKeyValueStore: KeyValueStore = {
@@ -15,13 +12,18 @@ export const browserKeyValueStore: KeyValueStore = {
   removeItem: async key => localStorage.removeItem(key),
 };
 
-export async function openBrowserDatabase(): Promise<Database> {
-  const [sqlJs, snapshot] = await Promise.all([
-    initSqlJs({ locateFile: () => sqlWasmUrl }),
-    get<Uint8Array>('current', databaseStore),
-  ]);
-  const connection = new sqlJs.Database(snapshot);
-  return createSqlJsDatabase(connection, () => set('current', connection.export(), databaseStore));
+/** SQLite runs in a worker, as it runs on a thread of its own on a phone. */
+export function openBrowserDatabase(): Promise<Database> {
+  const worker = new Worker(new URL('./databaseWorker.ts', import.meta.url), { type: 'module' });
+  const remoteDatabase = wrap<Database>(worker) as Database;
+  return new Promise((resolve, reject) => {
+    worker.onerror = reject;
+    worker.onmessage = () =>
+      resolve({
+        executeQuery: (sql, parameters) => remoteDatabase.executeQuery(sql, parameters),
+        executeBatch: statements => remoteDatabase.executeBatch(statements),
+      });
+  });
 }
 
 export async function openBrowserFileSystem(clock: Clock): Promise<FileSystem> {
@@ -49,6 +51,6 @@ export async function openBrowserFileSystem(clock: Clock): Promise<FileSystem> {
 }
 
 export async function clearBrowserStorage(): Promise<void> {
-  await Promise.all([clear(databaseStore), clear(fileStore)]);
+  await Promise.all([clear(), clear(fileStore)]);
   localStorage.clear();
 }

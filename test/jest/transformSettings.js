@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   'flatbush',
   'flatqueue',
   'kdbush',
+  'nanoid',
   'react-error-boundary',
   'standard-navigation',
   'suncalc',

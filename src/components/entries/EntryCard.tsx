@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../context/SettingsContext';
 import { useEntryFormatContext } from '../../hooks/entries/useEntryFormatContext';
-import { formatCoordinates, formatWgs } from '../../services/coordinates/formatCoordinates';
+import { formatDisplayedCoordinates } from '../../services/coordinates/formatCoordinates';
 import { formatEntrySummary, formatEntryTime } from '../../services/entries/formatEntry';
 import type { Entry } from '../../types/entry';
 import { AppText } from '../common/AppText';
@@ -18,7 +18,6 @@ interface EntryCardProps {
 export function EntryCard({ entry, onPress }: EntryCardProps): ReactElement {
   const formatContext = useEntryFormatContext();
   const { coordinateFormat } = useSettings().settings;
-  const coordinateText = formatCoordinates(entry, coordinateFormat) ?? formatWgs(entry);
   return (
     <Card onPress={() => onPress(entry)}>
       <Row gap="md">
@@ -34,7 +33,7 @@ export function EntryCard({ entry, onPress }: EntryCardProps): ReactElement {
             {formatEntryTime(entry, formatContext.formatters)}
           </AppText>
           <AppText variant="caption" color="hintText" isTabular>
-            {coordinateText.replace('https://www.', '')}
+            {formatDisplayedCoordinates(entry, coordinateFormat)}
           </AppText>
         </View>
       </Row>

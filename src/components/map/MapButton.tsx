@@ -16,6 +16,7 @@ interface MapButtonProps {
 export function MapButton({ icon, label, onPress, isBusy }: MapButtonProps): ReactElement {
   return (
     <Touchable
+      isRepeatable
       aria-label={label}
       aria-busy={isBusy}
       onPress={() => isBusy || onPress()}

@@ -101,3 +101,28 @@ test('axe has no serious finding in the editor with an error shown', async () =>
   await page.getByRole('alert').waitFor();
   expect(await findSeriousViolations(page)).toEqual([]);
 });
+
+test('the second tap of a double tap does not reach the button of the next screen', async () => {
+  const { page, getButton, pressButton, waitForText } = await openPreview();
+  await pressButton(/^Roe deer/);
+  const { x, y } = await getButton('Add observation').boundingBox();
+  const session = await page.context().newCDPSession(page);
+  async function sendTap(timestamp) {
+    const touchPoints = [{ x: x + 20, y: y + 20 }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp,
+    });
+  }
+
+  const firstTimestamp = Date.now() / 1000;
+  await sendTap(firstTimestamp);
+  await waitForText(/GPS\s±6\sm/);
+  await sendTap(firstTimestamp + 0.25);
+  await page.getByLabel('Title').fill('Old buck');
+  await sendTap(firstTimestamp + 1);
+  await waitForText('Saved to “My entries”');
+  expect(await getStoredRows(page, 'entries')).toMatchObject([{ title: 'Old buck' }]);
+});

@@ -38,6 +38,7 @@ export function SeasonBrowser(): ReactElement {
           <Row isWrapping gap="xs" style={styles.filters}>
             <SeasonDateChip {...seasonDate} />
             <SwitchRow
+              isInline
               title={seasonDate.isToday ? t('seasons.openNowOnly') : t('seasons.openOnly')}
               value={isOpenOnly}
               onValueChange={setIsOpenOnly}

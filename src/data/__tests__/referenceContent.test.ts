@@ -120,3 +120,12 @@ test.each([
   );
   expect(periods.join(' ')).toBe(expectedPeriods);
 });
+
+test('the sex and age classes of a species cover all of its seasons', () => {
+  const uncoveredSeasons = seasons.filter(({ id, speciesId }) =>
+    findSpecies(REFERENCE_CONTENT, speciesId).animalClasses?.every(
+      ({ seasonId }) => seasonId !== id,
+    ),
+  );
+  expect(uncoveredSeasons).toEqual([]);
+});

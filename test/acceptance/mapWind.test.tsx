@@ -87,6 +87,14 @@ test('the wind of a plan opens at its start, and another marker keeps that hour'
   expect(screen.getByText('Sat 06:00 · W 3 m/s')).toBeOnTheScreen();
 });
 
+test('the wind of a plan beyond the slider says so', async () => {
+  await startApp({ now: '2027-01-09T06:00' });
+  await openDrawerItem('Lists');
+  await pressButton(/^Morning hunt/);
+  await pressButton('Wind');
+  expect(await screen.findByText('The activity starts after these 48 hours.')).toBeOnTheScreen();
+});
+
 test('offline, the wind comes from the cache with its age, or is reported as unavailable', async () => {
   const platform = await startApp({ isOnline: false });
   await openWindPanel();

@@ -1,3 +1,4 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { useFormatters } from '../../hooks/common/useFormatters';
 import type { WindForecast } from '../../hooks/wind/useWindForecast';
 import { getCompassPoint } from '../../services/common/formatters';
 import { getDownwind } from '../../services/wind/downwindArea';
+import { TIMELINE_HOUR_COUNT } from '../../services/wind/windTimeline';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { ForecastFallback } from '../planning/ForecastFallback';
@@ -12,7 +14,13 @@ import { DataAge } from '../weather/DataAge';
 import { ForecastBanner } from '../weather/ForecastBanner';
 
 /** What the shape on the map means, and the limits of the forecast behind it. */
-export function WindNotes({ weather, step, selectedTime }: WindForecast): ReactElement {
+export function WindNotes({
+  entry,
+  weather,
+  step,
+  startTime,
+  selectedTime,
+}: WindForecast): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   if (!weather.forecast) {
@@ -30,6 +38,11 @@ export function WindNotes({ weather, step, selectedTime }: WindForecast): ReactE
       ) : (
         <AppText variant="label" color="statusWarning">
           {t(`planning.wind.${downwind.kind}`)}
+        </AppText>
+      )}
+      {differenceInHours(entry.occurredAt, startTime) > TIMELINE_HOUR_COUNT && (
+        <AppText variant="caption" color="statusWarning">
+          {t('planning.wind.laterPlan')}
         </AppText>
       )}
       {step && new Date(step.time) < selectedTime && (

@@ -56,6 +56,7 @@ export const planning = {
     calm: 'Calm air: the direction is unreliable.',
     missing: 'No wind forecast for this hour.',
     earlierStep: 'This is the wind forecast for {{time}}.',
+    laterPlan: 'The activity starts after these 48 hours.',
     regional: 'This is a regional forecast. Terrain changes the wind.',
   },
 };

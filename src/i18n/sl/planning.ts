@@ -58,6 +58,7 @@ export const planning = {
     calm: 'Zatišje: smer vetra ni zanesljiva.',
     missing: 'Za to uro ni napovedi vetra.',
     earlierStep: 'To je napoved vetra za {{time}}.',
-    regional: 'Napoved je regionalna. Teren spremeni veter.',
+    laterPlan: 'Aktivnost se začne šele po teh 48 urah.',
+    regional: 'Napoved je regionalna. Na veter vpliva teren.',
   },
 };

@@ -13,6 +13,11 @@ runCommand(async () => {
   console.log(`Xcode project: ${checkXcodeProject()}`);
   console.log(`Autolinking: ${await checkAutolinking()}`);
   await prepareBundledGeodata({ allowEmpty: true });
-  console.log(`Android bundle: ${await checkBundle('android')}`);
-  console.log(`iOS bundle: ${await checkBundle('ios')}`);
+  // Concurrent, because hermesc uses one core, and so does Metro on a machine with two.
+  const [androidSummary, iosSummary] = await Promise.all([
+    checkBundle('android'),
+    checkBundle('ios'),
+  ]);
+  console.log(`Android bundle: ${androidSummary}`);
+  console.log(`iOS bundle: ${iosSummary}`);
 });

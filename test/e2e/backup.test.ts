@@ -1,40 +1,5 @@
-import { createHash } from 'node:crypto';
+import { downloadBackup, readUserData, restoreFile } from './support/backupActions';
 import { openPreview } from './support/openPreview';
-
-async function readUserData({ page }) {
-  const [lists, entries, media] = await page.evaluate(() =>
-    Promise.all(
-      ['lists', 'entries', 'media'].map(table =>
-        window.previewControls.platform.database.executeQuery(`SELECT * FROM ${table} ORDER BY id`),
-      ),
-    ),
-  );
-  const files = await page.evaluate(() => {
-    const { fileSystem } = window.previewControls.platform;
-    return fileSystem.listDirectory(`${fileSystem.documentsDirectory}/media`);
-  });
-  const fileHashes = {};
-  for (const { name, path } of files) {
-    const bytes = await page.evaluate(
-      filePath => window.previewControls.platform.fileSystem.readBytes(filePath).then(Array.from),
-      path,
-    );
-    fileHashes[name] = createHash('sha256').update(Buffer.from(bytes)).digest('hex');
-  }
-  return { lists, entries, media, fileHashes };
-}
-
-async function restoreFile({ page, pressButton, waitForText }, path) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton('Restore from a backup'),
-  ]);
-  await fileChooser.setFiles(path);
-  await waitForText('Backup restored');
-  const resultText = await page.getByRole('dialog').innerText();
-  await pressButton('Close');
-  return resultText;
-}
 
 test('a harvest with a photo is in the summary, and its backup restores on a new phone', async () => {
   const oldPhone = await openPreview();
@@ -56,19 +21,14 @@ test('a harvest with a photo is in the summary, and its backup restores on a new
   await oldPhone.page.reload();
 
   await oldPhone.openDrawerItem('Settings');
-  await oldPhone.pressButton('Back up now');
-  const [download] = await Promise.all([
-    oldPhone.page.waitForEvent('download'),
-    oldPhone.pressButton('Share'),
-  ]);
-  await oldPhone.waitForText('Last backup');
+  const archivePath = await downloadBackup(oldPhone);
   const expectedData = await readUserData(oldPhone);
   expect(Object.keys(expectedData.fileHashes)).toHaveLength(1);
 
   const newPhone = await openPreview();
   await newPhone.openDrawerItem('Settings');
-  expect(await restoreFile(newPhone, await download.path())).toMatch(/Entries added\s6/);
+  expect(await restoreFile(newPhone, archivePath)).toMatch(/Entries added\s6/);
   expect(await readUserData(newPhone)).toEqual(expectedData);
-  expect(await restoreFile(newPhone, await download.path())).toMatch(/Entries added\s0/);
+  expect(await restoreFile(newPhone, archivePath)).toMatch(/Entries added\s0/);
   expect(await readUserData(newPhone)).toEqual(expectedData);
 });

@@ -27,6 +27,7 @@ export function BackupReadyDialog({ backup, onFinished }: BackupReadyDialogProps
   const { sizeBytes, missingFileCount } = backup.info;
   return (
     <Dialog
+      isScrimInert
       title={t('backup.readyTitle')}
       message={t('backup.readyMessage', { size: formatByteSize(sizeBytes) })}
       closeLabel={t('backup.discard')}

@@ -15,6 +15,8 @@ interface DialogProps {
   actions?: readonly ButtonProps[];
   /** Defaults to "Cancel", or to "Close" when there are no actions. */
   closeLabel?: string;
+  /** Ignores presses beside the dialog, where closing would lose lengthy work. */
+  isScrimInert?: boolean;
   onClose(): void;
 }
 
@@ -25,12 +27,13 @@ export function Dialog({
   children,
   actions = [],
   closeLabel,
+  isScrimInert,
   onClose,
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const defaultCloseLabel = actions.length > 0 ? t('common.cancel') : t('common.close');
   return (
-    <ModalLayer label={title} onClose={onClose} style={styles.layer}>
+    <ModalLayer label={title} isScrimInert={isScrimInert} onClose={onClose} style={styles.layer}>
       <View style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <AppText role="heading" variant="header">

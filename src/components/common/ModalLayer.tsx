@@ -11,13 +11,20 @@ import { colors } from '../../theme';
 
 interface ModalLayerProps {
   label: string;
+  isScrimInert?: boolean;
   onClose(): void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The scrim behind a sheet or dialog. Pressing it, or Android's back button, calls `onClose`. */
-export function ModalLayer({ label, onClose, style, children }: ModalLayerProps): ReactElement {
+export function ModalLayer({
+  label,
+  isScrimInert,
+  onClose,
+  style,
+  children,
+}: ModalLayerProps): ReactElement {
   return (
     // No animation: iOS refuses to present a view controller while another is being dismissed.
     <Modal
@@ -28,7 +35,12 @@ export function ModalLayer({ label, onClose, style, children }: ModalLayerProps)
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.layer, style]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={isScrimInert ? undefined : onClose}
+          style={StyleSheet.absoluteFill}
+        />
         {children}
       </KeyboardAvoidingView>
     </Modal>

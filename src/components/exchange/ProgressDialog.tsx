@@ -20,6 +20,7 @@ export function ProgressDialog({
   return (
     progress && (
       <Dialog
+        isScrimInert
         title={title}
         message={message}
         closeLabel={progress.fraction < 1 ? t('common.cancel') : t('exchange.finishing')}

@@ -12,6 +12,7 @@ import { Section } from '../components/common/Section';
 import { ImportButton } from '../components/exchange/ImportButton';
 import { ListCard } from '../components/lists/ListCard';
 import { ListNameDialog } from '../components/lists/ListNameDialog';
+import { UnsavedDraftBanner } from '../components/lists/UnsavedDraftBanner';
 import { UpcomingPlans } from '../components/planning/UpcomingPlans';
 import { YearSummaryCard } from '../components/summary/YearSummaryCard';
 import { useListSummaries } from '../hooks/lists/useListSummaries';
@@ -43,6 +44,7 @@ export default function ListsScreen(): ReactElement {
       }
     >
       <ScrollContent>
+        <UnsavedDraftBanner />
         <UpcomingPlans />
         {isPending && <LoadingState />}
         {isError && <LoadErrorState onRetry={refetch} />}

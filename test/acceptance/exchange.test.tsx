@@ -69,10 +69,19 @@ test('acceptance check 6: a JSON entry without lat is skipped and the others are
   expect(await screen.findAllByText(/^(First|Third)$/)).toHaveLength(2);
 });
 
+test('a position outside Slovenia is imported with a warning', async () => {
+  const { platform } = await openLists();
+  await importFile(platform, buildWorkbook({ A: buildTable({}, { lat: 4.592483 }) }));
+  await screen.findByText('2 entries imported');
+  expect(screen.getByText(/^Entries outside Slovenia: 1\./)).toBeVisible();
+});
+
 test('Share sends the chosen format with a note for the recipient', async () => {
   const { platform } = await openLists();
   await pressButton(/^Hides/);
   await pressButton('Share');
+  expect(screen.getByText(/^The file holds exact locations/)).toBeVisible();
+  expect(platform.shareSheet.share).not.toHaveBeenCalled();
   await pressButton(/^GPX/);
   expect(await waitForShareRequest(platform)).toMatchObject({
     message: expect.stringContaining('“Hides”, 3 entries.'),

@@ -56,6 +56,13 @@ export function ImportSummary({ result }: { result: ImportResult }): ReactElemen
       {ignoredSheets.length > 0 && (
         <SummaryLine text={t('exchange.ignoredSheets', { names: ignoredSheets.join(', ') })} />
       )}
+      {result.abroadEntryCount > 0 && (
+        <SummaryLine
+          icon="map-marker-alert-outline"
+          color="statusWarning"
+          text={t('exchange.entriesAbroad', { amount: formatNumber(result.abroadEntryCount) })}
+        />
+      )}
       {skippedRowCount > 0 && (
         <SummaryLine
           icon="alert-outline"

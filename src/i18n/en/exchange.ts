@@ -28,6 +28,7 @@ export const exchange = {
   entriesImported_other: '{{amount}} entries imported',
   rowsSkipped_one: '{{amount}} rows skipped',
   rowsSkipped_other: '{{amount}} rows skipped',
+  entriesAbroad: 'Entries outside Slovenia: {{amount}}. Check their coordinates.',
   ignoredColumns: 'Columns not imported: {{names}}',
   ignoredSheets: 'Sheets without the required columns: {{names}}',
   row: 'Row {{rowNumber}}',

@@ -40,6 +40,7 @@ export const exchange = {
   rowsSkipped_two: '{{amount}} vrstici izpuščeni',
   rowsSkipped_few: '{{amount}} vrstice izpuščene',
   rowsSkipped_other: '{{amount}} vrstic izpuščenih',
+  entriesAbroad: 'Vnosi zunaj Slovenije: {{amount}}. Preverite koordinate.',
   ignoredColumns: 'Stolpci, ki niso uvoženi: {{names}}',
   ignoredSheets: 'Listi brez zahtevanih stolpcev: {{names}}',
   row: 'Vrstica {{rowNumber}}',

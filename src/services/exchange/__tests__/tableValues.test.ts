@@ -131,6 +131,7 @@ test.each([
   [{ lat: null }, 'missingValue'],
   [NO_DEGREES, 'missingPosition'],
   [{ ...NO_DEGREES, gkE: 12, gkN: 86_741 }, 'invalidGk'],
+  [{ ...NO_DEGREES, gkE: 492_708, gkN: 86.741 }, 'invalidGk'],
   [{ lat: { t: 'e', v: 0x17 } }, 'formulaError'],
   [{ description: { t: 'n', f: 'A1' } }, 'formulaError'],
   [{ type: 'piknik' }, 'unknownType'],

@@ -3,6 +3,7 @@ import type { PickedDocument } from '../../../platform/exchange';
 import type { PlatformServices } from '../../../platform/PlatformServices';
 import type { FileSystem } from '../../../platform/storage';
 import type { List } from '../../../types/entry';
+import { isWithinBounds, SLOVENIA_BOUNDS } from '../../coordinates/coordinateRanges';
 import { buildEntry } from '../../entries/buildEntry';
 import { buildEntryUpserts } from '../../entries/entryRows';
 import { buildList, buildListUpserts, MAX_LIST_NAME_LENGTH } from '../../lists/listRepository';
@@ -19,6 +20,8 @@ export interface ImportResult extends Omit<ParsedImport, 'listName' | 'entries'>
   /** Null when every row was skipped. */
   list: List | null;
   entryCount: number;
+  /** Imported entries outside `SLOVENIA_BOUNDS`, which may have a mistyped position. */
+  abroadEntryCount: number;
 }
 
 async function readDocument(fileSystem: FileSystem, document: PickedDocument): Promise<Uint8Array> {
@@ -66,7 +69,7 @@ export async function importDocument(
     reportProgress: scaleProgress(reportProgress, 0, PARSING_PROGRESS_SHARE),
   });
   if (entries.length === 0) {
-    return { list: null, entryCount: 0, ...omissions };
+    return { list: null, entryCount: 0, abroadEntryCount: 0, ...omissions };
   }
   const list = buildList(buildListName(listName, document.name, t), now);
   const entryUpserts = await flatMapChunks(
@@ -76,5 +79,6 @@ export async function importDocument(
   );
   await reportProgress(1);
   await platform.database.executeBatch([...buildListUpserts([list]), ...entryUpserts]);
-  return { list, entryCount: entries.length, ...omissions };
+  const abroadEntryCount = entries.filter(entry => !isWithinBounds(entry, SLOVENIA_BOUNDS)).length;
+  return { list, entryCount: entries.length, abroadEntryCount, ...omissions };
 }

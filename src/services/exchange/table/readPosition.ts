@@ -1,18 +1,20 @@
 import type { GeoPoint, GkPoint } from '../../../types/geo';
-import { hasAmbiguousSeparator, parseDecimal } from '../../common/parseDecimal';
+import { parseDecimal } from '../../common/parseDecimal';
 import {
   isWithinBounds,
   isWithinGkRange,
   SLOVENIA_BOUNDS,
 } from '../../coordinates/coordinateRanges';
 import { convertGkToWgs, convertWgsToGk } from '../../coordinates/gkConversion';
-import { parseCoordinateInput } from '../../coordinates/parseCoordinateInput';
+import { parseCoordinateInput, parseGkMeters } from '../../coordinates/parseCoordinateInput';
 import { NO_GK_TEXT } from '../columns';
 import { RowRejection } from '../import/importErrors';
 import { readText, readValue, rejectCell, type TableRow } from './tableRow';
 
 /** Covers degrees rounded to four decimals and the spread between D48 transformations. */
 const MAX_DISAGREEMENT_METERS = 10;
+/** A spreadsheet stores a typed "86.741" as a number, which is 87 km from 86741. */
+const MIN_GK_METERS = 1000;
 
 function readDegrees(row: TableRow, column: 'lat' | 'lon'): number {
   const value = readValue(row, column) ?? rejectCell(row, column, 'missingValue');
@@ -39,11 +41,8 @@ function readWgsPoint(row: TableRow): GeoPoint | null {
 
 function readMeters(row: TableRow, column: 'gkE' | 'gkN'): number {
   const value = readValue(row, column) ?? NaN;
-  if (typeof value === 'number') {
-    return value;
-  }
-  // No GK coordinate in Slovenia is below 1,000 m, so "462.131" can only be grouped digits.
-  return parseDecimal(hasAmbiguousSeparator(value) ? value.replace(/[.,]/, '') : value) ?? NaN;
+  const meters = typeof value === 'number' ? value : (parseGkMeters(value) ?? NaN);
+  return meters < MIN_GK_METERS ? NaN : meters;
 }
 
 /** The ranges of the two axes do not overlap, so exchanged columns are unambiguous. */

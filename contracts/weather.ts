@@ -101,7 +101,7 @@ export function getRemainingSteps<Step extends ForecastStep>(
   return steps.filter(step => Date.parse(step.time) + step.durationHours * 3_600_000 > timeMs);
 }
 
-interface ForecastPoint {
+export interface ForecastPoint {
   lat: number;
   lon: number;
 }

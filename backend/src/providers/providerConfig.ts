@@ -3,6 +3,9 @@ export interface ProviderConfig {
   contact: string;
   forecastBaseUrl: string;
   radarBaseUrl: string;
+  /** The base URLs serve generated data, which the app then labels. */
+  isSample?: boolean;
+  requestTimeoutMs?: number;
 }
 
 export function createLiveProviderConfig(contact: string): ProviderConfig {

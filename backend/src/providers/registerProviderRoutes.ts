@@ -1,8 +1,12 @@
 import type { FastifyInstance } from 'fastify';
+import { registerRadarRoutes } from '../modules/radar/routes';
+import { registerWeatherRoutes } from '../modules/weather/routes';
 import type { ProviderConfig } from './providerConfig';
 
-// PENDING(weather)
 export async function registerProviderRoutes(
-  _app: FastifyInstance,
-  _options: { config: ProviderConfig },
-): Promise<void> {}
+  app: FastifyInstance,
+  { config }: { config: ProviderConfig },
+): Promise<void> {
+  registerWeatherRoutes(app, config);
+  registerRadarRoutes(app, config);
+}

@@ -4,6 +4,7 @@ import { createTemporarySchema } from '../../../scripts/createTemporarySchema';
 import { startServerProcess } from '../../../scripts/startServerProcess';
 import { buildTestApp, callGroupRoutes, POINT_BODY } from '../../../test/support/groupHttp';
 import { startDatabaseProxy } from '../../../test/support/startDatabaseProxy';
+import { startRelay } from '../../../test/support/startRelay';
 import { createPostgresGroupStore } from '../modules/groups/postgresGroupStore';
 
 const WRITER_COUNT = 8;
@@ -109,6 +110,16 @@ test('a database that stops answering gives 503 before the timeout of the app', 
   ]);
   proxy.setMode('forwarding');
   expect(await callGroupRoutes(backend, 'POGON27')).toEqual([200, 200, 204, 200]);
+});
+
+test('weather and radar answer without the database', async () => {
+  proxy.setMode('disconnected');
+  const relay = await startRelay({ groupStore: createPostgresGroupStore(proxy.databaseUrl) });
+  closeBackend = relay.stopRelay;
+  const responses = await Promise.all(
+    ['/health', '/weather?lat=46&lon=15', '/radar/frames'].map(relay.sendRequest),
+  );
+  expect(responses.map(response => response.statusCode)).toEqual([503, 200, 200]);
 });
 
 test('SIGTERM lets a running request finish, and the process exits with status 0', async () => {

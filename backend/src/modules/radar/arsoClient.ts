@@ -1,6 +1,7 @@
-import type { AxiosInstance } from 'axios';
+import { isAxiosError, type AxiosInstance } from 'axios';
 import { z } from 'zod';
 import type { RadarFrame, RadarLayer } from '../../../../contracts/radar';
+import { getResponseStatus } from '../../providers/providerClient';
 
 const DIRECTORY_PATH = '/uploads/probase/www/nowcast/inca';
 const PRODUCT_NAMES: Record<RadarLayer, string> = { precipitation: 'inca_si0zm', hail: 'inca_hp' };
@@ -48,17 +49,21 @@ export async function fetchTimeline(
     .slice(-MAX_FRAME_COUNT);
 }
 
-/** Resolves to null for status 404: the provider lists a frame before it publishes the image. */
+/**
+ * Resolves to null when only this frame is unusable: it is not a complete PNG file, is too large,
+ * or is listed but not published yet. Rejects when the provider itself fails.
+ */
 export async function fetchImage(client: AxiosInstance, path: string): Promise<Buffer | null> {
-  const { status, data } = await client.get<Buffer>(path, {
-    responseType: 'arraybuffer',
-    validateStatus: code => code === 200 || code === 404,
-  });
-  if (status === 404) {
-    return null;
+  try {
+    const { data } = await client.get<Buffer>(path, { responseType: 'arraybuffer' });
+    return PNG_SIGNATURE.equals(data.subarray(0, 8)) && PNG_TRAILER.equals(data.subarray(-8))
+      ? data
+      : null;
+  } catch (error) {
+    const isOversized = isAxiosError(error) && error.message.startsWith('maxContentLength');
+    if (isOversized || getResponseStatus(error) === 404) {
+      return null;
+    }
+    throw error;
   }
-  if (!PNG_SIGNATURE.equals(data.subarray(0, 8)) || !PNG_TRAILER.equals(data.subarray(-8))) {
-    throw new Error(`body of ${path} must be a complete PNG file`);
-  }
-  return data;
 }

@@ -10,6 +10,7 @@ const REFRESH_INTERVAL_MS = 5 * 60_000;
 const MAX_BACKOFF_MS = 40 * 60_000;
 /** Clients wait for a refresh. Older frames that do not fit into this time follow in the next one. */
 const MAX_DOWNLOAD_DURATION_MS = 8_000;
+const MAX_UNUSABLE_FRAME_COUNT = 3;
 
 interface StoredFrame extends RadarFrame {
   path: string;
@@ -46,11 +47,16 @@ export function createLayerService(
     const startTimeMs = Date.now();
     const items = await fetchTimeline(client, layer);
     const framesByPath = new Map(snapshot.frames.map(frame => [frame.path, frame]));
+    let unusableFrameCount = 0;
     try {
       for (const item of items.filter(({ path }) => !framesByPath.has(path)).reverse()) {
         const image = await fetchImage(client, item.path);
         if (image) {
           framesByPath.set(item.path, { ...item, image, imageName: getImageName(image) });
+        } else if (++unusableFrameCount > MAX_UNUSABLE_FRAME_COUNT) {
+          throw new Error(
+            `layer ${layer} has more than ${MAX_UNUSABLE_FRAME_COUNT} unusable frames`,
+          );
         }
         if (Date.now() - startTimeMs > MAX_DOWNLOAD_DURATION_MS) {
           break;

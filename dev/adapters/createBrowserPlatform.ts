@@ -78,6 +78,8 @@ export async function createBrowserPlatform(): Promise<BrowserPlatform> {
     keyValueStore: browserKeyValueStore,
     shareSheet: createBrowserShareSheet(fileSystem),
     documentPicker: createBrowserDocumentPicker(fileSystem),
+    // The simulated phone has no auto-lock.
+    keepScreenAwake: () => () => {},
     clipboard: { setText: text => void navigator.clipboard.writeText(text) },
     linkOpener: {
       openUrl: async url => void window.open(url, '_blank', 'noopener'),

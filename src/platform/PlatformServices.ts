@@ -10,6 +10,7 @@ import type {
   DeviceLocale,
   LocationProvider,
   Permissions,
+  Unsubscribe,
 } from './device';
 import type { Clipboard, DocumentPicker, IncomingLinks, LinkOpener, ShareSheet } from './exchange';
 import type { GroundDataSource } from './groundData';
@@ -26,6 +27,8 @@ export interface PlatformServices {
   locale: DeviceLocale;
   lifecycle: AppLifecycle;
   connectivity: Connectivity;
+  /** Suspends the auto-lock until the returned function is called. */
+  keepScreenAwake(): Unsubscribe;
   permissions: Permissions;
   location: LocationProvider;
   shareSheet: ShareSheet;

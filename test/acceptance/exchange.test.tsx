@@ -126,11 +126,14 @@ test('progress appears before the file is read, and Cancel stores nothing', asyn
   await importFile(platform, buildJsonFile('Club', [buildEntryContent()]));
   await waitFor(() => expect(resumeReading).toBeDefined());
   expect(screen.getByRole('progressbar', { name: 'Importing' })).toBeVisible();
+  const [{ value: restoreAutoLock }] = platform.keepScreenAwake.mock.results;
+  expect(restoreAutoLock).not.toHaveBeenCalled();
   await pressButton('Cancel');
   await act(async () => resumeReading());
   await flushUpdates();
   expect(await getLists(platform.database)).toHaveLength(1);
   expect(screen.queryByText(/imported/)).toBeNull();
+  expect(restoreAutoLock).toHaveBeenCalledTimes(1);
 });
 
 test('only the visible part of a long list of skipped rows is rendered', async () => {

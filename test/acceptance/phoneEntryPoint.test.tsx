@@ -14,6 +14,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({}));
 jest.mock('react-native-fs', () => require('../fakes/fakeReactNativeFs').createFakeReactNativeFs());
 jest.mock('react-native-geolocation-service', () => ({}));
 jest.mock('react-native-get-random-values', () => ({}));

@@ -31,6 +31,7 @@ export async function createFakePlatform(deviceChanges: DeviceChanges = {}) {
       pickDocument: jest.fn(async (): Promise<PickedDocument | null> => null),
       saveDocument: jest.fn(async (_file: SharedFile): Promise<'saved' | 'dismissed'> => 'saved'),
     },
+    keepScreenAwake: jest.fn(() => jest.fn()),
     clipboard: { setText: jest.fn() },
     linkOpener: {
       openUrl: jest.fn().mockResolvedValue(undefined),

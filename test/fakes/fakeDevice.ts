@@ -6,7 +6,7 @@ import type {
 } from '../../src/platform/device';
 import type { PlatformServices } from '../../src/platform/PlatformServices';
 
-export interface DeviceState {
+interface DeviceState {
   /** Added to `Date.now()`, so the clock also follows Jest's fake timers. */
   clockOffsetMs: number;
   languageCode: string;

@@ -4,7 +4,7 @@ import type { PlatformServices } from '../../src/platform/PlatformServices';
 /** Android's limit; iOS allows 64. */
 const MAX_PENDING_TRIGGERS = 50;
 
-export interface ScheduledNotification extends SeasonNotification {
+interface ScheduledNotification extends SeasonNotification {
   time: Date;
 }
 

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { usePlatform } from '../../context/PlatformContext';
 import type { ReportProgress } from '../../services/exchange/progress';
 
 /** Each render costs a frame, so smaller steps of progress are not displayed. */
@@ -28,6 +29,11 @@ function waitForRender(): Promise<void> {
 export function useProgressTask(): ProgressTask {
   const [fraction, setFraction] = useState<number | null>(null);
   const activeTaskId = useRef<symbol | null>(null);
+  const { keepScreenAwake } = usePlatform();
+  const isRunning = fraction !== null;
+
+  // A locked phone suspends the app, and with it the task.
+  useEffect(() => (isRunning ? keepScreenAwake() : undefined), [isRunning, keepScreenAwake]);
 
   useEffect(
     () => () => {

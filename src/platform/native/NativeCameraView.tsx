@@ -1,8 +1,8 @@
-import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, usePhotoOutput, useVideoOutput, type Recorder } from 'react-native-vision-camera';
 import type { CameraViewProps, VideoRecording } from '../camera';
+import { keepScreenAwake } from './keepScreenAwake';
 
 /** A minute of Full HD video takes about 45 MB. */
 const VIDEO_BITS_PER_SECOND = 6_000_000;
@@ -40,13 +40,7 @@ export function NativeCameraView({
   });
 
   // The auto-lock, which can be shorter than a recording, would end it.
-  useEffect(() => {
-    if (!isActive) {
-      return undefined;
-    }
-    activateKeepAwake();
-    return deactivateKeepAwake;
-  }, [isActive]);
+  useEffect(() => (isActive ? keepScreenAwake() : undefined), [isActive]);
 
   useImperativeHandle(ref, () => ({
     async takePhoto({ isFlashEnabled }) {

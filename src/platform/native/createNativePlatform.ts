@@ -7,6 +7,7 @@ import { REFERENCE_CONTENT } from '../../data/referenceContent';
 import type { PlatformServices } from '../PlatformServices';
 import { bundledGroundDataSource } from './bundledGroundDataSource';
 import { createLazyView } from './createLazyView';
+import { keepScreenAwake } from './keepScreenAwake';
 import { createNativeConnectivity } from './nativeConnectivity';
 import { createNativeDatabase } from './nativeDatabase';
 import { getNativeDateTimePicker } from './nativeDateTimePicker';
@@ -33,6 +34,7 @@ export function createNativePlatform({ backendUrl, appVersion }: BuildSettings):
     locale: { getLanguageCodes: () => getLocales().map(locale => locale.languageCode) },
     lifecycle: nativeLifecycle,
     connectivity: createNativeConnectivity(nativeLifecycle),
+    keepScreenAwake,
     permissions,
     location: createNativeLocation(),
     shareSheet: createNativeShareSheet(fileSystem),

@@ -9,7 +9,7 @@ export interface SeasonStatus {
   remainingDayCount: number | null;
 }
 
-export function getMonthDay(date: Date): string {
+function getMonthDay(date: Date): string {
   return lightFormat(date, 'MM-dd');
 }
 

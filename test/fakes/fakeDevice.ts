@@ -65,7 +65,7 @@ export function createFakeDevice(
   let locationWatchCount = 0;
   const clock = { now: () => new Date(Date.now() + state.clockOffsetMs) };
 
-  function subscribe(listener: () => void): Unsubscribe {
+  function subscribeToState(listener: () => void): Unsubscribe {
     listeners.add(listener);
     return () => void listeners.delete(listener);
   }
@@ -92,7 +92,7 @@ export function createFakeDevice(
 
   function subscribeToLifecycle(listener: () => void): Unsubscribe {
     let lifecycleKey = getLifecycleKey();
-    return subscribe(() => {
+    return subscribeToState(() => {
       if (lifecycleKey !== getLifecycleKey()) {
         lifecycleKey = getLifecycleKey();
         listener();
@@ -104,13 +104,13 @@ export function createFakeDevice(
   return {
     getState: () => state,
     updateState,
-    subscribe,
+    subscribe: subscribeToState,
     getLocationWatchCount: () => locationWatchCount,
     services: {
       clock,
       locale: { getLanguageCodes: () => [state.languageCode] },
       lifecycle: { isForeground: () => state.isForeground, subscribe: subscribeToLifecycle },
-      connectivity: { isOnline: () => state.isOnline, subscribe },
+      connectivity: { isOnline: () => state.isOnline, subscribe: subscribeToState },
       permissions: {
         checkPermission: async name => state.permissions[name],
         async requestPermission(name) {
@@ -132,7 +132,7 @@ export function createFakeDevice(
           }
           locationWatchCount += 1;
           const timer = setInterval(reportPosition, FIX_INTERVAL_MS);
-          const unsubscribe = subscribe(reportPosition);
+          const unsubscribe = subscribeToState(reportPosition);
           reportPosition();
           return () => {
             locationWatchCount -= 1;

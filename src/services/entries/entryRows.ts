@@ -3,7 +3,7 @@ import type { Entry, EntryDetails } from '../../types/entry';
 import { normalizeSearchText } from '../common/searchText';
 import { buildUpsertStatements } from '../storage/sqlStatements';
 
-const DETAIL_COLUMNS = [
+export const DETAIL_COLUMNS = [
   'sex',
   'ageClass',
   'animalCount',

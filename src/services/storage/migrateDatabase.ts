@@ -1,8 +1,15 @@
 import type { Database } from '../../platform/storage';
+import { createTaskQueue } from '../common/taskQueue';
 import { MIGRATIONS } from './migrations';
 
+const enqueueMigration = createTaskQueue();
+
 /** Applies all pending migrations in one transaction, so a failure leaves the database as it was. */
-export async function migrateDatabase(database: Database, migrations = MIGRATIONS): Promise<void> {
+export function migrateDatabase(database: Database, migrations = MIGRATIONS): Promise<void> {
+  return enqueueMigration(() => applyMigrations(database, migrations));
+}
+
+async function applyMigrations(database: Database, migrations: typeof MIGRATIONS): Promise<void> {
   const schemaVersion = await getSchemaVersion(database);
   if (schemaVersion > migrations.length) {
     throw new Error(

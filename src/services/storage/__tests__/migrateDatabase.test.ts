@@ -13,10 +13,9 @@ beforeEach(async () => {
   [entry] = (await seedList(database, 'Hides', [{ weightKg: 12.5, tagNumber: '007' }])).entries;
 });
 
-test('an upgrade runs each migration once and keeps stored entries', async () => {
+test('concurrent upgrades run each migration once and keep stored entries', async () => {
   const migrations = [...MIGRATIONS, ['ALTER TABLE lists ADD COLUMN color TEXT']];
-  await migrateDatabase(database, migrations);
-  await migrateDatabase(database, migrations);
+  await Promise.all([migrateDatabase(database, migrations), migrateDatabase(database, migrations)]);
   expect(await getEntry(database, entry.id)).toEqual(entry);
 });
 

@@ -14,6 +14,10 @@ async function main(): Promise<void> {
     root.render(<Workbench />);
     return;
   }
+  // Each tab holds its own copy of the database, so two running tabs would overwrite each other.
+  navigator.locks
+    .request('preview', { steal: true }, () => new Promise(() => {}))
+    .catch(() => root.render(<p>The preview is open in another tab. Reload to continue here.</p>));
   const [platform, iconFont] = await Promise.all([
     createBrowserPlatform(),
     new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`).load(),

@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, type ReactElement } from 'react';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface SnackbarRequest {
@@ -16,3 +16,11 @@ export const SnackbarContext = createContext<ShowSnackbar | null>(null);
 export function useSnackbar(): ShowSnackbar {
   return useRequiredContext(SnackbarContext, 'SnackbarHost');
 }
+
+interface SnackbarOutletState {
+  snackbar: ReactElement | null;
+  /** Suppresses the host's own display until the returned function is called. */
+  registerOutlet(): () => void;
+}
+
+export const SnackbarOutletContext = createContext<SnackbarOutletState | null>(null);

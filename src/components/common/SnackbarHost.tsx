@@ -1,11 +1,13 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SnackbarContext, type SnackbarRequest } from '../../context/SnackbarContext';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { Row } from './Row';
+import {
+  SnackbarContext,
+  SnackbarOutletContext,
+  type SnackbarRequest,
+} from '../../context/SnackbarContext';
+import { spacing } from '../../theme';
+import { Snackbar } from './Snackbar';
 
 const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 10_000;
@@ -16,6 +18,7 @@ const BOTTOM_OFFSET = 88;
 export function SnackbarHost({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const [request, setRequest] = useState<SnackbarRequest | null>(null);
+  const [outletCount, setOutletCount] = useState(0);
   const onExpireRef = useRef<SnackbarRequest['onExpire']>(undefined);
 
   const replaceRequest = useCallback((nextRequest: SnackbarRequest | null) => {
@@ -40,44 +43,29 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactElemen
     request?.action?.onPress();
   }
 
+  const registerOutlet = useCallback(() => {
+    setOutletCount(count => count + 1);
+    return () => setOutletCount(count => count - 1);
+  }, []);
+
+  const snackbar = request && <Snackbar request={request} onActionPress={runAction} />;
   return (
     <SnackbarContext value={replaceRequest}>
-      {children}
-      {request && (
-        <Row
-          role="status"
-          style={[
-            styles.snackbar,
-            request.isError && styles.error,
-            !request.action && styles.inert,
-            { bottom: insets.bottom + BOTTOM_OFFSET },
-          ]}
-        >
-          <AppText variant="label" style={styles.message}>
-            {request.message}
-          </AppText>
-          {request.action && (
-            <Button variant="text" label={request.action.label} onPress={runAction} />
-          )}
-        </Row>
+      <SnackbarOutletContext value={{ snackbar, registerOutlet }}>{children}</SnackbarOutletContext>
+      {snackbar && outletCount === 0 && (
+        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+          {snackbar}
+        </View>
       )}
     </SnackbarContext>
   );
 }
 
 const styles = StyleSheet.create({
-  snackbar: {
+  container: {
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.inputBackground,
+    pointerEvents: 'box-none',
   },
-  error: { borderColor: colors.statusError },
-  inert: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: spacing.sm },
 });

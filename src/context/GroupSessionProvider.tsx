@@ -6,19 +6,17 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsForeground } from '../hooks/common/useIsForeground';
 import { usePolling } from '../hooks/group/usePolling';
 import { createGroupClient } from '../services/group/groupClient';
 import { GroupSessionContext } from './GroupSessionContext';
 import { usePlatform } from './PlatformContext';
 import { useSnackbar } from './SnackbarContext';
 
-/** Restores the session, and retries pending removals on every screen. */
+/** Restores the session, and retries pending removals on every screen and in the background. */
 export function GroupSessionProvider({ children }: { children: ReactNode }): ReactElement {
   const { i18n } = useTranslation();
   const platform = usePlatform();
   const showSnackbar = useSnackbar();
-  const isForeground = useIsForeground();
   const [client] = useState(() =>
     createGroupClient(platform, () =>
       showSnackbar({ message: i18n.t('common.saveFailed'), isError: true }),
@@ -30,7 +28,7 @@ export function GroupSessionProvider({ children }: { children: ReactNode }): Rea
   );
 
   useEffect(() => void client.loadRecord(), [client]);
-  usePolling(['groupRemovals'], client.sendRemovals, hasRemovals && isForeground);
+  usePolling(['groupRemovals'], client.sendRemovals, hasRemovals);
 
   return <GroupSessionContext value={client}>{children}</GroupSessionContext>;
 }

@@ -23,6 +23,7 @@ export default function MapScreen({
   const panelState = useMapPanel(controller);
   const { panel, openPanel, showEntry } = panelState;
   useRequestedEntry(controller.viewport && route.params, showEntry);
+  const isMeasuring = panel?.kind === 'measurement';
   const wind = useWindForecast(panelState);
   const polygons = useDownwindPolygons(wind, controller.viewport);
   return (
@@ -34,18 +35,19 @@ export default function MapScreen({
           <IconButton
             icon="ruler"
             label={t('map.measure.label')}
-            isDisabled={panel?.kind === 'measurement'}
+            isDisabled={isMeasuring}
             onPress={() => openPanel({ kind: 'measurement', mode: 'distance', points: [] })}
           />
           <IconButton
             icon="magnify"
             label={t('map.search.title')}
+            isDisabled={isMeasuring}
             onPress={() => openPanel({ kind: 'search' })}
           />
         </>
       }
     >
-      <GroupMapLayer isInteractive={panel?.kind !== 'measurement'}>
+      <GroupMapLayer controller={controller} isInteractive={!isMeasuring}>
         {markers => (
           <EntryMap
             controller={controller}

@@ -104,3 +104,15 @@ test('the Map tab shows the points, their notes and the state of the group', asy
   await advanceSeconds(5);
   expect(screen.getByText('Group unavailable')).toBeVisible();
 });
+
+test('a point that appears outside the viewport is counted until it is in view', async () => {
+  const { platform, backend } = await createGroupHarness();
+  await backend.addMember(GROUP_CODE, {});
+  await openJoinedGroup(platform);
+  await advanceSeconds(1);
+  await backend.addMember(GROUP_CODE, { displayName: 'Cene', lon: 14.99 });
+  await advanceSeconds(5);
+  expect(screen.getByText('1 out of view')).toBeVisible();
+  await pressButton('Show all points');
+  expect(screen.queryByText(/out of view/)).toBeNull();
+});

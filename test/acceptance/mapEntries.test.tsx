@@ -78,6 +78,39 @@ test.each([
   expect(await saveEntry()).toMatchObject(expectedPosition);
 });
 
+test('while the GPS has no fix, "+" can wait for it instead of recording the map centre', async () => {
+  await enableGps();
+  await updateDevice(platform, { locationFailure: 'noFix' });
+  await pressButton('New entry');
+  await pressButton('At my position');
+  await screen.findByLabelText('Title');
+  await updateDevice(platform, { locationFailure: null });
+  expect(await saveEntry()).toMatchObject(FIX);
+});
+
+test('hidden entries are counted, and a hidden list is shown again when it gains an entry', async () => {
+  async function addEntry(title, lat) {
+    await longPressMap({ ...CENTER, lat });
+    await enterText('Title', title);
+    await saveEntry();
+    expect(await screen.findByRole('button', { name: title })).toBeVisible();
+  }
+  async function hideList() {
+    await pressButton('Layers');
+    await pressControl('switch', 'Hides');
+    await pressButton('Close');
+  }
+
+  await addEntry('Hide 1', 45.924);
+  await hideList();
+  expect(await screen.findByText('1 entry is hidden')).toBeVisible();
+  await addEntry('Hide 2', 45.929);
+  await hideList();
+  expect(await screen.findByText('2 entries are hidden')).toBeVisible();
+  await pressButton('Show all');
+  expect(await screen.findByRole('button', { name: 'Hide 1' })).toBeVisible();
+});
+
 test('measures a distance and an area, which starts a damage entry', async () => {
   await pressButton('Measure');
   await pressMap({ lat: 45.926, lon: 14.902 });

@@ -77,3 +77,18 @@ test('"Locate me" names the ground, and a tap on the position opens it', async (
   await map.click();
   expect(await waitForText(/^Hunting ground \d/)).toBe(`Hunting ground ${ground.groundCode}`);
 });
+
+test('the snackbar leaves "+" and the zoom buttons uncovered', async () => {
+  const { page, getButton, pressButton } = await openMap();
+  await pressButton('New entry');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Hide 3');
+  await pressButton('Save');
+  await pressButton('Hide 3');
+  await pressButton('Delete');
+  await getButton('Delete').waitFor({ state: 'detached' });
+  const newEntryButton = await getButton('New entry').boundingBox();
+  const zoomButton = await getButton('Zoom in').boundingBox();
+  const snackbar = await page.getByRole('status').filter({ hasText: 'Undo' }).first().boundingBox();
+  expect(snackbar.y + snackbar.height).toBeLessThan(newEntryButton.y);
+  expect(snackbar.x).toBeGreaterThan(zoomButton.x + zoomButton.width);
+});

@@ -11,6 +11,7 @@ import { Row } from '../common/Row';
 
 interface GroupFooterProps {
   draft: ShareDraft;
+  /** Undefined while the map is too far out to mark a position. */
   mapCenter: GeoPoint | undefined;
   mayHavePoint: boolean;
 }
@@ -23,7 +24,7 @@ export function GroupFooter({ draft, mapCenter, mayHavePoint }: GroupFooterProps
     return (
       <>
         <AppText variant="label" color="secondaryText" isCentered>
-          {t('group.share.mapHint')}
+          {t(mapCenter ? 'group.share.mapHint' : 'group.share.zoomHint')}
         </AppText>
         <Row style={styles.buttons}>
           <Button

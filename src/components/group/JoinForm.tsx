@@ -1,16 +1,17 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useGroupState } from '../../context/GroupSessionContext';
 import { useJoinForm } from '../../hooks/group/useJoinForm';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { generateGroupCode } from '../../services/group/groupCode';
+import { hasPendingRemoval } from '../../services/group/groupRecord';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { TextField } from '../common/TextField';
-import { PendingRemovalBanner } from './PendingRemovalBanner';
 
 interface JoinFormProps {
   invitedCode: string | undefined;
@@ -20,6 +21,7 @@ interface JoinFormProps {
 export function JoinForm({ invitedCode, onInviteHandled }: JoinFormProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { record } = useGroupState();
   const form = useJoinForm(invitedCode, onInviteHandled);
   const codeInputRef = useRef<TextInput>(null);
   const isRetrying = form.status === 'retrying';
@@ -49,7 +51,13 @@ export function JoinForm({ invitedCode, onInviteHandled }: JoinFormProps): React
       }
     >
       <ScrollContent>
-        <PendingRemovalBanner />
+        {hasPendingRemoval(record) && (
+          <Banner
+            icon="eye-outline"
+            title={t('group.removal.stillVisible')}
+            message={t('group.removal.pending')}
+          />
+        )}
         <AppText color="secondaryText">{t('group.form.introduction')}</AppText>
         <TextField
           label={t('group.form.name')}

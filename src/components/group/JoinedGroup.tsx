@@ -7,6 +7,7 @@ import { useBackButton } from '../../hooks/map/useBackButton';
 import { useMapController } from '../../hooks/map/useMapController';
 import type { GroupMember } from '../../services/group/groupMembers';
 import type { GroupSession } from '../../services/group/groupRecord';
+import { GROUND_ZOOM } from '../../services/map/mapCamera';
 import { Button } from '../common/Button';
 import { LegalNotice } from '../common/LegalNotice';
 import { Screen } from '../common/Screen';
@@ -32,20 +33,24 @@ export function JoinedGroup({
 }: JoinedGroupProps): ReactElement {
   const { t } = useTranslation();
   const controller = useMapController();
+  const { fix } = controller.location;
+  const zoom = controller.viewport?.zoom ?? 0;
+  const canPickPoint = Math.round(zoom) >= GROUND_ZOOM;
   const points = useGroupPoints();
   const draft = useShareDraft();
   const isPickingPoint = draft.step === 'mapPicker';
-  const { initialCamera, showAllPoints } = useGroupCamera(
-    controller,
-    points.members,
-    isPickingPoint,
-  );
+  const { showAllPoints } = useGroupCamera(controller, points.members, isPickingPoint);
   const [selectedPointId, setSelectedPointId] = useState<string>();
   const [isLeaving, setIsLeaving] = useState(false);
   const markers = useMemo(
     () =>
-      buildMemberMarkers(points, t, ({ point }) => setSelectedPointId(point.id), selectedPointId),
-    [points, t, selectedPointId],
+      buildMemberMarkers(points, {
+        t,
+        zoom,
+        selectedPointId,
+        onPress: ({ point }) => setSelectedPointId(point.id),
+      }),
+    [points, t, zoom, selectedPointId],
   );
   useBackButton(isPickingPoint ? () => draft.openStep('form') : null);
 
@@ -73,7 +78,15 @@ export function JoinedGroup({
         />
       );
     }
-    return draft.step === 'form' && <SharePointSheet draft={draft} fix={controller.location.fix} />;
+    return (
+      draft.step === 'form' && (
+        <SharePointSheet
+          draft={draft}
+          fix={fix}
+          hasSharedPoint={points.members.some(member => member.isOwn)}
+        />
+      )
+    );
   }
 
   return (
@@ -85,28 +98,33 @@ export function JoinedGroup({
       footer={
         <GroupFooter
           draft={draft}
-          mapCenter={controller.viewport?.center}
+          mapCenter={canPickPoint ? controller.viewport?.center : undefined}
           mayHavePoint={session.mayHavePoint}
         />
       }
     >
-      <GroupStatusBar points={points} />
+      <GroupStatusBar points={points} fix={fix} />
       <GroundMap
         controller={controller}
-        initialCamera={initialCamera}
+        hasMarkerPriority
         markers={markers}
         hasCrosshair={isPickingPoint}
         onPress={point =>
           isPickingPoint ? controller.camera.showPoint(point) : setSelectedPointId(undefined)
         }
-        onLongPress={position => draft.selectTarget({ kind: 'map', position })}
+        onLongPress={position =>
+          canPickPoint
+            ? draft.selectTarget({ kind: 'map', position })
+            : controller.camera.showPoint(position)
+        }
       />
       <LegalNotice message={t('group.safetyNotice')} />
       {!isPickingPoint && (
         <MemberPanel
           code={session.code}
           points={points}
-          fix={controller.location.fix}
+          mapBounds={controller.viewport?.bounds}
+          fix={fix}
           selectedPointId={selectedPointId}
           onMemberPress={showMember}
           onShowAll={showAllPoints}

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGroupActions } from '../../hooks/group/useGroupActions';
 import type { GroupPoints } from '../../hooks/group/useGroupPoints';
+import { isWithinBounds } from '../../services/coordinates/coordinateRanges';
 import type { GroupMember } from '../../services/group/groupMembers';
 import { colors, spacing } from '../../theme';
-import type { LocationFix } from '../../types/geo';
+import type { GeoBounds, LocationFix } from '../../types/geo';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import { MemberListFooter } from './MemberListFooter';
 import { MemberRow } from './MemberRow';
-import { PendingRemovalBanner } from './PendingRemovalBanner';
 
 // Anchoring on the first visible row would scroll the user's new point out of view.
 const SCROLL_ANCHORING = { disabled: true };
@@ -20,6 +20,7 @@ const SCROLL_ANCHORING = { disabled: true };
 interface MemberPanelProps {
   code: string;
   points: GroupPoints;
+  mapBounds: GeoBounds | undefined;
   fix: LocationFix | null;
   selectedPointId: string | undefined;
   onMemberPress(member: GroupMember): void;
@@ -29,6 +30,7 @@ interface MemberPanelProps {
 export function MemberPanel({
   code,
   points,
+  mapBounds,
   fix,
   selectedPointId,
   onMemberPress,
@@ -39,6 +41,9 @@ export function MemberPanel({
   const [isExpanded, setIsExpanded] = useState(true);
   const listRef = useRef<FlashListRef<GroupMember>>(null);
   const { members, isStale } = points;
+  const offScreenCount = members.filter(
+    ({ point }) => mapBounds && !isWithinBounds(point, mapBounds),
+  ).length;
 
   const scrollToSelection = useEffectEvent(() => {
     const index = members.findIndex(member => member.point.id === selectedPointId);
@@ -60,6 +65,11 @@ export function MemberPanel({
               ? t('group.form.code')
               : t('group.members.pointCount', { count: members.length })}
           </AppText>
+          {offScreenCount > 0 && (
+            <AppText variant="caption" color="statusWarning">
+              {t('group.members.offScreen', { pointCount: offScreenCount })}
+            </AppText>
+          )}
         </View>
         <IconButton
           icon="account-plus-outline"
@@ -92,7 +102,6 @@ export function MemberPanel({
               onPress={() => onMemberPress(item)}
             />
           )}
-          ListHeaderComponent={<PendingRemovalBanner style={styles.banner} />}
           ListFooterComponent={
             <MemberListFooter points={points} hasFix={!!fix} onInvite={() => shareInvite(code)} />
           }
@@ -114,5 +123,4 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   title: { flex: 1, paddingVertical: spacing.xs },
-  banner: { margin: spacing.sm },
 });

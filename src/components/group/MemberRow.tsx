@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import { measurePath } from '../../services/coordinates/measurePath';
+import { joinTextParts } from '../../services/entries/formatEntry';
 import type { GroupMember } from '../../services/group/groupMembers';
 import { colors, spacing } from '../../theme';
 import type { LocationFix } from '../../types/geo';
@@ -60,7 +61,7 @@ export function MemberRow({
           </AppText>
         )}
         <AppText variant="caption" color="hintText">
-          {[fix && describePath(fix), formatAge(member.ageMs)].filter(Boolean).join(' · ')}
+          {joinTextParts([fix && describePath(fix), formatAge(member.ageMs)])}
         </AppText>
       </View>
     </Touchable>

@@ -16,9 +16,14 @@ import { LocationFailureDialog } from '../location/LocationFailureDialog';
 interface SharePointSheetProps {
   draft: ShareDraft;
   fix: LocationFix | null;
+  hasSharedPoint: boolean;
 }
 
-export function SharePointSheet({ draft, fix }: SharePointSheetProps): ReactElement {
+export function SharePointSheet({
+  draft,
+  fix,
+  hasSharedPoint,
+}: SharePointSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { target, openStep, selectTarget } = draft;
@@ -39,6 +44,9 @@ export function SharePointSheet({ draft, fix }: SharePointSheetProps): ReactElem
             />
           )}
           <FieldError message={shareFailure && t(`group.share.results.${shareFailure}`)} />
+          {shareFailure && hasSharedPoint && (
+            <FieldError message={t('group.share.previousPointVisible')} />
+          )}
           <Button
             label={t('common.share')}
             isBusy={submission.isBusy}
@@ -53,7 +61,7 @@ export function SharePointSheet({ draft, fix }: SharePointSheetProps): ReactElem
           title={t('group.share.gps')}
           subtitle={
             fix
-              ? t('map.position.accuracy', { distance: formatDistance(fix.accuracyMeters) })
+              ? t('entries.accuracy', { distance: formatDistance(fix.accuracyMeters) })
               : undefined
           }
           isSelected={target.kind === 'gps'}

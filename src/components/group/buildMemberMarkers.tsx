@@ -2,27 +2,39 @@ import type { TFunction } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import type { GroupPoints } from '../../hooks/group/useGroupPoints';
 import type { MapMarker } from '../../platform/map';
+import {
+  AVATAR_SIZE,
+  CAPTION_HEIGHT,
+  selectLegibleCaptions,
+} from '../../services/group/captionLayout';
 import type { GroupMember } from '../../services/group/groupMembers';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { markerZIndexes } from '../../theme/mapStyles';
 import { AppText } from '../common/AppText';
 import { MemberAvatar } from './MemberAvatar';
 
-const AVATAR_SIZE = 30;
-const CAPTION_HEIGHT = 20;
+interface MemberMarkerOptions {
+  t: TFunction;
+  zoom: number;
+  selectedPointId?: string;
+  onPress?(member: GroupMember): void;
+}
 
-/** Each caption is a separate, lower marker, so that it cannot cover another member's point. */
+/** Every point has an avatar. A legible caption is a separate, lower marker that cannot cover one. */
 export function buildMemberMarkers(
   { members, isStale }: GroupPoints,
-  t: TFunction,
-  onPress?: (member: GroupMember) => void,
-  selectedPointId?: string,
+  { t, zoom, selectedPointId, onPress }: MemberMarkerOptions,
 ): MapMarker[] {
-  return members.flatMap(member => {
+  const captionedPoints = members.map(member => ({
+    member,
+    position: { lat: member.point.lat, lon: member.point.lon },
+    caption: t('group.marker.text', { name: member.name, minutes: member.remainingMinutes }),
+    isSelected: member.point.id === selectedPointId,
+  }));
+  const legiblePoints = selectLegibleCaptions(captionedPoints, zoom);
+  return captionedPoints.flatMap(captionedPoint => {
+    const { member, position, caption, isSelected } = captionedPoint;
     const { point, name, remainingMinutes: minutes } = member;
-    const position = { lat: point.lat, lon: point.lon };
-    const isSelected = point.id === selectedPointId;
-    const caption = t('group.marker.text', { name, minutes });
     const avatarMarker = {
       id: ['member', point.id, name, isStale].join(':'),
       position,
@@ -55,7 +67,7 @@ export function buildMemberMarkers(
         </View>
       ),
     };
-    return [avatarMarker, captionMarker];
+    return legiblePoints.includes(captionedPoint) ? [avatarMarker, captionMarker] : [avatarMarker];
   });
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGroundAtPoint } from '../../hooks/grounds/useGroundAtPoint';
 import { useEntryClusters } from '../../hooks/map/useEntryClusters';
 import type { MapController } from '../../hooks/map/useMapController';
+import { useMapLayers } from '../../hooks/map/useMapLayers';
 import type { MapPanelState } from '../../hooks/map/useMapPanel';
 import { useStoredCamera } from '../../hooks/map/useStoredCamera';
 import type { MapMarker, MapPolygon } from '../../platform/map';
@@ -11,8 +12,9 @@ import { isWithinBounds } from '../../services/coordinates/coordinateRanges';
 import { buildClusterMarker, buildSelectedMarker } from './buildEntryMarkers';
 import { buildMeasurementShapes } from './buildMeasurementShapes';
 import { GroundMap } from './GroundMap';
+import { HiddenEntriesNotice } from './HiddenEntriesNotice';
 import { ListLayerSection } from './ListLayerSection';
-import { MapErrorBanner } from './MapNotices';
+import { MapErrorNotice } from './MapNotices';
 import { NewEntryButton } from './NewEntryButton';
 
 interface EntryMapProps {
@@ -33,8 +35,9 @@ export function EntryMap({
   const navigation = useNavigation();
   const { viewport, location } = controller;
   const { fix } = location;
-  const initialCamera = useStoredCamera(controller);
+  useStoredCamera(controller);
   const { data: clusters, isError, refetch } = useEntryClusters(viewport);
+  const { hiddenListIds } = useMapLayers().layers;
   const entryGround = useGroundAtPoint(selectedEntry);
   const highlightedGround = panel?.kind === 'ground' ? panel.ground : entryGround;
   const measurement = panel?.kind === 'measurement' ? panel : null;
@@ -54,10 +57,10 @@ export function EntryMap({
 
   return (
     <>
-      {isError && <MapErrorBanner message={t('map.markersFailed')} onRetry={refetch} />}
+      {isError && <MapErrorNotice message={t('map.markersFailed')} onRetry={refetch} />}
+      {hiddenListIds.length > 0 && <HiddenEntriesNotice />}
       <GroundMap
         controller={controller}
-        initialCamera={initialCamera}
         highlightedGroundCode={highlightedGround?.groundCode}
         hasCrosshair={hasCrosshair}
         markers={[...entryMarkers, ...markers, ...measured.markers]}
@@ -74,7 +77,11 @@ export function EntryMap({
           viewport &&
           !measurement &&
           (isFixVisible || hasCrosshair) && (
-            <NewEntryButton center={viewport.center} fix={fix} isFixVisible={isFixVisible} />
+            <NewEntryButton
+              center={viewport.center}
+              location={location}
+              isFixVisible={isFixVisible}
+            />
           )
         }
       />

@@ -23,6 +23,8 @@ export function EntryPanel({ entry, fix, onWindPress, onClose }: EntryPanelProps
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { data: lists } = useLists();
+  const isUsedForPlanning = entry.type === 'facility' || entry.type === 'plannedActivity';
+  const shortcuts = <MarkerShortcuts entry={entry} onWindPress={onWindPress} />;
   return (
     <SheetPanel
       title={entry.title}
@@ -35,8 +37,9 @@ export function EntryPanel({ entry, fix, onWindPress, onClose }: EntryPanelProps
       footer={<EntryActions entry={entry} onDeleted={onClose} />}
       onClose={onClose}
     >
-      <MarkerShortcuts entry={entry} onWindPress={onWindPress} />
+      {isUsedForPlanning && shortcuts}
       <EntryDetails entry={entry} />
+      {!isUsedForPlanning && shortcuts}
     </SheetPanel>
   );
 }

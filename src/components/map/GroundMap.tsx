@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../context/PlatformContext';
 import { useBoundaryPolygons } from '../../hooks/map/useBoundaryPolygons';
+import { useInitialCamera } from '../../hooks/map/useInitialCamera';
 import { useMapLayers } from '../../hooks/map/useMapLayers';
 import { useTileLayers } from '../../hooks/offline/useTileLayers';
 import type { MapCamera, MapViewProps } from '../../platform/map';
@@ -18,15 +19,15 @@ type MapContent = Pick<
 >;
 
 interface GroundMapProps extends MapOverlayProps, Partial<MapContent> {
-  /** The map shows a spinner while this is undefined. */
-  initialCamera: MapCamera | undefined;
+  /** Defaults to the last camera of the Map tab. */
+  initialCamera?: MapCamera;
   highlightedGroundCode?: string;
   hasCrosshair?: boolean;
 }
 
 /** A map with the boundaries, tile layers, own position, controls and notices. It fills its parent. */
 export function GroundMap({
-  initialCamera,
+  initialCamera: requestedCamera,
   highlightedGroundCode,
   hasCrosshair,
   markers = [],
@@ -39,6 +40,8 @@ export function GroundMap({
   const { t } = useTranslation();
   const { MapView } = usePlatform();
   const { viewport, location, mapRef, onViewportChange } = overlayProps.controller;
+  const storedCamera = useInitialCamera();
+  const initialCamera = requestedCamera ?? storedCamera;
   const { layers, isLoaded } = useMapLayers();
   const boundaries = useBoundaryPolygons(viewport, layers, highlightedGroundCode);
   const tileLayers = useTileLayers(layers.tileLayerIds, viewport);

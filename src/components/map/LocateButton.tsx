@@ -9,12 +9,12 @@ import { MapButton } from './MapButton';
 
 export function LocateButton({ controller }: { controller: MapController }): ReactElement {
   const { t } = useTranslation();
-  const { location, camera } = controller;
+  const { location, followPosition } = controller;
   const isFocused = useIsFocused();
   const requestLocation = useLocationRequest();
   const { mutate, reset, data, isPending } = useMutation({
     mutationFn: async () => (location.fix ? location : requestLocation()),
-    onSuccess: ({ fix }) => fix && camera.showPoint(fix),
+    onSuccess: ({ fix }) => fix && followPosition(fix),
   });
   return (
     <>

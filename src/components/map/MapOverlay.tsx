@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MapController } from '../../hooks/map/useMapController';
 import { spacing } from '../../theme';
+import { SnackbarOutlet } from '../common/SnackbarOutlet';
 import { LayerSheet } from './LayerSheet';
 import { LocateButton } from './LocateButton';
 import { MapButton } from './MapButton';
@@ -12,18 +13,27 @@ import { PositionLabel } from './PositionLabel';
 /** Google's logo is in the bottom left corner, and its terms forbid covering it. */
 const LOGO_SIZE = { width: 80, height: 30 };
 /** A map that a panel has shortened keeps only the controls that fit. */
-const MIN_MAP_HEIGHTS = { topButtons: 160, positionLabel: 190, mainAction: 240, zoomButtons: 310 };
+const MIN_MAP_HEIGHTS = {
+  topButtons: 160,
+  positionLabel: 190,
+  mainAction: 240,
+  zoomButtons: 310,
+  labelBesideMarkers: 340,
+};
 
 export interface MapOverlayProps {
   controller: MapController;
+  /** On a short map, the position label may then cover markers only to warn of a boundary. */
+  hasMarkerPriority?: boolean;
   /** Further sections of the layer sheet. */
   layerSections?: ReactNode;
-  /** A button in the bottom right corner. */
+  /** A button in the bottom right corner. The snackbar is displayed above it. */
   mainAction?: ReactNode;
 }
 
 export function MapOverlay({
   controller,
+  hasMarkerPriority = false,
   layerSections,
   mainAction,
 }: MapOverlayProps): ReactElement {
@@ -38,7 +48,14 @@ export function MapOverlay({
     >
       <View style={[styles.row, styles.topRow]}>
         <View style={styles.label}>
-          {mapHeight >= MIN_MAP_HEIGHTS.positionLabel && <PositionLabel {...controller.location} />}
+          {mapHeight >= MIN_MAP_HEIGHTS.positionLabel && (
+            <PositionLabel
+              {...controller.location}
+              showsOnlyBoundaryWarning={
+                hasMarkerPriority && mapHeight < MIN_MAP_HEIGHTS.labelBesideMarkers
+              }
+            />
+          )}
         </View>
         {mapHeight >= MIN_MAP_HEIGHTS.topButtons && (
           <View style={styles.buttons}>
@@ -68,7 +85,12 @@ export function MapOverlay({
             </>
           )}
         </View>
-        {mapHeight >= MIN_MAP_HEIGHTS.mainAction && mainAction}
+        {mapHeight >= MIN_MAP_HEIGHTS.mainAction && mainAction && (
+          <View style={styles.mainColumn}>
+            <SnackbarOutlet />
+            {mainAction}
+          </View>
+        )}
       </View>
       <View style={styles.credits}>
         <MapCredits />
@@ -94,6 +116,7 @@ const styles = StyleSheet.create({
   topRow: { flex: 1, alignItems: 'flex-start', paddingTop: spacing.md },
   bottomRow: { alignItems: 'flex-end', paddingBottom: spacing.xs },
   label: { flex: 1, pointerEvents: 'box-none' },
+  mainColumn: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   buttons: { gap: spacing.sm },
   credits: {
     alignItems: 'flex-end',

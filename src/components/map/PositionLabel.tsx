@@ -9,20 +9,33 @@ import { describePosition } from '../../services/map/describePosition';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 
+interface PositionLabelProps extends LocationState {
+  showsOnlyBoundaryWarning: boolean;
+}
+
 /** The user's ground and distance to its boundary, or the reason why the position is unknown. */
-export function PositionLabel({ fix, failure }: LocationState): ReactElement | null {
+export function PositionLabel({
+  fix,
+  failure,
+  showsOnlyBoundaryWarning,
+}: PositionLabelProps): ReactElement | null {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { status } = usePermission('location');
   const groundPosition = useGroundPosition(fix);
-  if (status !== 'granted') {
+  // A user who has refused the permission for good is not reminded of it.
+  const canLocate = status === 'granted' || status === 'requestable';
+  if (!canLocate || (showsOnlyBoundaryWarning && !groundPosition?.isNearBoundary)) {
     return null;
   }
-  const statusText = t(failure ? `location.failures.${failure}.title` : 'map.position.searching');
+  const statusLines =
+    status === 'granted'
+      ? [t(failure ? `location.failures.${failure}.title` : 'map.position.searching')]
+      : [t('map.position.prompt'), t('map.position.promptHint')];
   const [title, ...details] = fix
     ? describePosition(fix, groundPosition, { t, formatters })
-    : [statusText];
-  const isWarning = failure !== null || groundPosition?.isNearBoundary;
+    : statusLines;
+  const isWarning = status === 'granted' && (failure !== null || groundPosition?.isNearBoundary);
   return (
     <View accessible style={[styles.label, isWarning && styles.warning]}>
       <AppText variant="title" color={isWarning ? 'statusWarning' : 'bodyText'}>

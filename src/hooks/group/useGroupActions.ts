@@ -3,10 +3,10 @@ import { useGroupClient } from '../../context/GroupSessionContext';
 import { usePlatform } from '../../context/PlatformContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { buildInviteLink } from '../../services/group/inviteLink';
-import type { PointContent } from '../../services/group/pointSync';
+import type { PointContent, ShareResult } from '../../services/group/pointSync';
 
 interface GroupActions {
-  renewPoint(point: PointContent): Promise<void>;
+  sharePoint(point: PointContent): Promise<ShareResult>;
   removePoint(): Promise<void>;
   shareInvite(code: string): Promise<void>;
 }
@@ -18,9 +18,10 @@ export function useGroupActions(): GroupActions {
   const client = useGroupClient();
   const showSnackbar = useSnackbar();
   return {
-    async renewPoint(point) {
+    async sharePoint(point) {
       const result = await client.sharePoint(point);
       showSnackbar({ message: t(`group.share.results.${result}`), isError: result !== 'shared' });
+      return result;
     },
     async removePoint() {
       const result = await client.removePoint();

@@ -1,8 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { MapCamera } from '../../platform/map';
 import type { GroupMember } from '../../services/group/groupMembers';
-import { STORED_MAP_CAMERA } from '../../services/map/mapCamera';
-import { useStoredValue } from '../common/useStoredValue';
 import type { MapController } from '../map/useMapController';
 
 /** About 200 m, so that a single point is shown with its surroundings. */
@@ -11,8 +8,6 @@ const MARGIN_DEGREES = 0.002;
 const TOP_MARGIN_RATIO = 0.3;
 
 interface GroupCamera {
-  /** The last camera of the Map tab; undefined while it loads. */
-  initialCamera: MapCamera | undefined;
   showAllPoints(): void;
 }
 
@@ -22,7 +17,6 @@ export function useGroupCamera(
   members: readonly GroupMember[],
   isLocked: boolean,
 ): GroupCamera {
-  const { value, isError } = useStoredValue(STORED_MAP_CAMERA);
   const positions = members.length === 0 && fix ? [fix] : members.map(member => member.point);
 
   function showAllPoints(): void {
@@ -46,5 +40,5 @@ export function useGroupCamera(
   const updateCamera = useEffectEvent(showAllPoints);
   useEffect(() => updateCamera(), [isReady, hasOtherMembers, ownPoint?.lat, ownPoint?.lon]);
 
-  return { initialCamera: isError ? STORED_MAP_CAMERA.defaultValue : value, showAllPoints };
+  return { showAllPoints };
 }

@@ -1,16 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { noteSchema } from '../../../contracts/groups';
-import { useGroupClient } from '../../context/GroupSessionContext';
-import { useSnackbar } from '../../context/SnackbarContext';
 import type { LocationFailure } from '../../platform/device';
+import { MAX_SHARED_ACCURACY_METERS } from '../../services/group/ownPoint';
 import type { ShareResult } from '../../services/group/pointSync';
 import type { GeoPoint, LocationFix } from '../../types/geo';
 import { useLocationRequest } from '../location/useLocationRequest';
+import { useGroupActions } from './useGroupActions';
 import type { ShareDraft } from './useShareDraft';
-
-/** A less accurate fix is shared only after the user has seen a warning. */
-const MAX_ACCURACY_METERS = 100;
 
 interface ShareSubmission {
   isBusy: boolean;
@@ -27,18 +23,11 @@ export function useShareSubmission(
   { target, note, resetDraft }: ShareDraft,
   currentFix: LocationFix | null,
 ): ShareSubmission {
-  const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   const location = useMutation({ mutationFn: useLocationRequest() });
-  const share = useMutation({
-    mutationFn: useGroupClient().sharePoint,
-    // Also runs when the form was closed during the request.
-    onSuccess: result =>
-      showSnackbar({ message: t(`group.share.results.${result}`), isError: result !== 'shared' }),
-  });
+  const share = useMutation({ mutationFn: useGroupActions().sharePoint });
   const validNote = noteSchema.safeParse(note).data;
   const fix = target.kind === 'gps' ? (currentFix ?? location.data?.fix) : null;
-  const inaccurateFix = fix && fix.accuracyMeters > MAX_ACCURACY_METERS ? fix : null;
+  const inaccurateFix = fix && fix.accuracyMeters > MAX_SHARED_ACCURACY_METERS ? fix : null;
 
   function submitDraft(): void {
     if (validNote === undefined) {
@@ -55,7 +44,7 @@ export function useShareSubmission(
     }
     location.mutate(undefined, {
       onSuccess({ fix: nextFix }) {
-        if (nextFix && (inaccurateFix || nextFix.accuracyMeters <= MAX_ACCURACY_METERS)) {
+        if (nextFix && (inaccurateFix || nextFix.accuracyMeters <= MAX_SHARED_ACCURACY_METERS)) {
           sendPoint(nextFix);
         }
       },

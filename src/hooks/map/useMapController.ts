@@ -8,11 +8,12 @@ import {
 } from '../../services/map/mapCamera';
 import type { GeoBounds, GeoPoint } from '../../types/geo';
 import { useLocationFix, type LocationState } from '../location/useLocationFix';
+import { usePositionFollowing } from './usePositionFollowing';
 
 const POINT_ZOOM = 15;
 
 /** The commands have no effect while the controller's `viewport` is null. */
-export interface CameraCommands {
+interface CameraCommands {
   /** Centres `point` and zooms in to `minZoom` if the map is further out. */
   showPoint(point: GeoPoint, minZoom?: number): void;
   showBounds(bounds: GeoBounds, minZoom?: number): void;
@@ -25,6 +26,8 @@ export interface MapController {
   location: LocationState;
   /** Keeps its identity. */
   camera: CameraCommands;
+  /** Centres the user's `position` and follows later fixes until the map is moved away. */
+  followPosition(position: GeoPoint): void;
   mapRef: RefObject<MapHandle | null>;
   onViewportChange(viewport: MapViewport): void;
 }
@@ -54,11 +57,12 @@ export function useMapController(): MapController {
       changeZoom: zoomChange => moveCamera(null, current => Math.round(current.zoom) + zoomChange),
     };
   }, []);
+  const followPosition = usePositionFollowing(viewport, location.fix, camera.showPoint);
 
   function onViewportChange(nextViewport: MapViewport): void {
     viewportRef.current = nextViewport;
     setViewport(nextViewport);
   }
 
-  return { viewport, location, camera, mapRef, onViewportChange };
+  return { viewport, location, camera, followPosition, mapRef, onViewportChange };
 }

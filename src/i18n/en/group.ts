@@ -27,6 +27,7 @@ export const group = {
   members: {
     pointCount_one: '{{count}} shared point',
     pointCount_other: '{{count}} shared points',
+    offScreen: '{{pointCount}} out of view',
     ownName: '{{name}} (you)',
     timeLeft: '{{minutes}} min left',
     path: '{{distance}} {{direction}} ({{degrees}}°)',
@@ -51,12 +52,14 @@ export const group = {
     gps: 'My GPS position',
     map: 'A point on the map',
     mapHint: 'Move the map until the cross marks your spot.',
+    zoomHint: 'Tap the map near your spot to zoom in.',
     facility: 'One of my facilities',
     facilityNote: "I'm at {{title}}",
     note: 'Note',
     notePlaceholder: 'Optional',
     noteInvalid: 'Shorten the note to {{maxLength}} characters of plain text.',
     inaccurate: 'Your position may be off by {{distance}}. A point on the map is more exact.',
+    previousPointVisible: 'Others may still see your previous point.',
     results: {
       shared: 'Your point is shared for one hour.',
       offline: 'No connection. The point was not sent and will not be sent later.',
@@ -71,6 +74,10 @@ export const group = {
     emptyTitle: 'No facilities yet',
     emptyMessage: 'Add hides and stands on the Map tab, as entries of the type Facility.',
   },
+  departure: {
+    label: 'Move here',
+    message: 'Others see you {{distance}} from here.',
+  },
   renewal: {
     label: 'Renew',
     message: 'Still there? Your point expires in {{minutes}} min.',
@@ -78,9 +85,8 @@ export const group = {
   removal: {
     label: 'Remove my point',
     removed: 'Your point is removed.',
-    pending: 'Not removed yet. Others may still see your point.',
-    pendingNotice:
-      'Others may still see your point until it expires. It will be removed once the app has a connection.',
+    pending: 'The point will be removed once Zalaz is open and has a connection.',
+    stillVisible: 'Others may still see your point',
   },
   leave: {
     label: 'Leave',

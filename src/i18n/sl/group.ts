@@ -28,6 +28,7 @@ export const group = {
     pointCount_two: '{{count}} deljeni točki',
     pointCount_few: '{{count}} deljene točke',
     pointCount_other: '{{count}} deljenih točk',
+    offScreen: '{{pointCount}} zunaj prikaza',
     ownName: '{{name}} (vi)',
     timeLeft: 'še {{minutes}} min',
     path: '{{distance}} {{direction}} ({{degrees}}°)',
@@ -52,12 +53,14 @@ export const group = {
     gps: 'Moja lokacija GPS',
     map: 'Točka na zemljevidu',
     mapHint: 'Premaknite zemljevid, da bo križec na vašem mestu.',
+    zoomHint: 'Tapnite blizu svojega mesta, da približate zemljevid.',
     facility: 'Moj lovski objekt',
     facilityNote: 'Sem tukaj: {{title}}',
     note: 'Opomba',
     notePlaceholder: 'Neobvezno',
     noteInvalid: 'Opombo skrajšajte na {{maxLength}} znakov navadnega besedila.',
     inaccurate: 'Lokacija lahko odstopa za {{distance}}. Točka na zemljevidu je natančnejša.',
+    previousPointVisible: 'Drugi morda še vidijo vašo prejšnjo točko.',
     results: {
       shared: 'Vaša točka je deljena za eno uro.',
       offline: 'Ni povezave. Točka ni bila poslana in se tudi pozneje ne bo poslala.',
@@ -67,10 +70,14 @@ export const group = {
   },
   facilities: {
     title: 'Moji lovski objekti',
-    search: 'Poišči objekt',
+    search: 'Poiščite objekt',
     noMatch: 'Noben objekt ne ustreza',
     emptyTitle: 'Objektov še ni',
     emptyMessage: 'Preže in stojišča dodate na zavihku Zemljevid kot lovske objekte.',
+  },
+  departure: {
+    label: 'Posodobi',
+    message: 'Drugi vas vidijo {{distance}} od tod.',
   },
   renewal: {
     label: 'Podaljšaj',
@@ -79,9 +86,8 @@ export const group = {
   removal: {
     label: 'Odstrani mojo točko',
     removed: 'Vaša točka je odstranjena.',
-    pending: 'Točka še ni odstranjena. Drugi jo morda še vidijo.',
-    pendingNotice:
-      'Drugi morda še vidijo vašo točko, dokler ne poteče. Odstranjena bo, ko bo aplikacija imela povezavo.',
+    pending: 'Točka bo odstranjena, ko bo Zalaz odprt in bo imel povezavo.',
+    stillVisible: 'Drugi morda še vidijo vašo točko',
   },
   leave: {
     label: 'Zapusti',

@@ -59,7 +59,7 @@ export const offline = {
   },
   sectionTitle: 'Shranjeni zemljevidi',
   emptyTitle: 'Ni shranjenih območij',
-  emptyMessage: 'Na zemljevidu se dotaknite lovišča in izberite »Shrani v telefon«.',
+  emptyMessage: 'Na zemljevidu tapnite lovišče in izberite »Shrani v telefon«.',
   cache: {
     title: 'Predpomnilnik',
     size: 'Zasedeno: {{size}}',

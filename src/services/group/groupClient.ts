@@ -6,7 +6,7 @@ import { replacePoint } from './pointSnapshot';
 import { createPointSync, type PointSync, type PointSyncServices } from './pointSync';
 
 /** `pending`: the server has not confirmed the removal, which `sendRemovals` retries. */
-export type RemovalResult = 'removed' | 'pending';
+type RemovalResult = 'removed' | 'pending';
 
 export interface JoinRequest {
   code: string;

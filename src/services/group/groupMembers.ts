@@ -67,7 +67,9 @@ export function listMembers(
   const members = [...pointsByName]
     .sort(([leftName], [rightName]) => (leftName < rightName ? -1 : 1))
     .flatMap(([, sameNamePoints]) =>
-      sameNamePoints.map(point => buildMember(point, sameNamePoints)),
+      sameNamePoints
+        .map(point => buildMember(point, sameNamePoints))
+        .sort((left, right) => (left.name < right.name ? -1 : 1)),
     );
   return [...members.filter(member => member.isOwn), ...members.filter(member => !member.isOwn)];
 }

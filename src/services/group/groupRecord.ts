@@ -96,3 +96,7 @@ export function acknowledgeWrite(
   );
   return { ...record, removals: removals.filter(removal => removal.remainingSendCount > 0) };
 }
+
+export function hasPendingRemoval({ removals }: GroupRecord): boolean {
+  return removals.some(removal => !removal.isAcknowledged);
+}

@@ -5,8 +5,6 @@ import type { Formatters } from '../common/formatters';
 import { measurePath } from '../coordinates/measurePath';
 import { joinTextParts } from '../entries/formatEntry';
 
-const MIN_BEARING_DISTANCE_METERS = 5;
-
 interface TextContext {
   t: TFunction;
   formatters: Formatters;
@@ -18,7 +16,7 @@ export function describePosition(
   position: GroundPosition | undefined,
   { t, formatters: { formatDistance } }: TextContext,
 ): string[] {
-  const accuracy = t('map.position.accuracy', { distance: formatDistance(fix.accuracyMeters) });
+  const accuracy = t('entries.accuracy', { distance: formatDistance(fix.accuracyMeters) });
   if (!position) {
     return [accuracy];
   }
@@ -40,15 +38,15 @@ export function describePosition(
   ];
 }
 
-/** "410 m NE of you". A bearing is meaningless for a `target` that is only a few steps away. */
+/** "410 m NE of you". A bearing is meaningless for a `target` within the accuracy of `fix`. */
 export function describeOffset(
   fix: LocationFix,
   target: GeoPoint,
   { t, formatters }: TextContext,
 ): string {
   const { distanceMeters, bearingDegrees } = measurePath(fix, target);
-  return distanceMeters < MIN_BEARING_DISTANCE_METERS
-    ? t('map.atUser')
+  return distanceMeters <= fix.accuracyMeters
+    ? t('map.atUser', { distance: formatters.formatDistance(fix.accuracyMeters) })
     : t('map.distanceFromUser', {
         distance: formatters.formatDistance(distanceMeters),
         direction: formatters.formatCompassPoint(bearingDegrees),

@@ -13,6 +13,8 @@ import type { StoredValueDefinition } from '../storage/storedValue';
 const FIT_RATIO = 0.75;
 /** The highest zoom level of saved tiles. */
 export const MAX_FITTING_ZOOM = 17;
+/** Shows a typical ground. Further out, a fingertip covers over 500 m. */
+export const GROUND_ZOOM = 13;
 
 /** The last camera of the Map tab. The default shows all of Slovenia on a phone. */
 export const STORED_MAP_CAMERA: StoredValueDefinition<MapCamera> = {
@@ -44,6 +46,16 @@ export function getScreenSize(bounds: GeoBounds, zoom: number): [width: number, 
     Math.abs(bounds.east - bounds.west) / scale.lon,
     (bounds.north - bounds.south) / scale.lat,
   ];
+}
+
+/** The distance from `origin` to `target` in screen points, rightwards and downwards. */
+export function getScreenOffset(
+  origin: GeoPoint,
+  target: GeoPoint,
+  zoom: number,
+): [x: number, y: number] {
+  const scale = getDegreesPerPoint(zoom, origin.lat);
+  return [(target.lon - origin.lon) / scale.lon, (origin.lat - target.lat) / scale.lat];
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { GroupPoint, MemberParams, ShareRequest } from '../../../../contracts/groups';
 
-export interface PointWrite extends MemberParams, ShareRequest {
+interface PointWrite extends MemberParams, ShareRequest {
   id: string;
 }
 

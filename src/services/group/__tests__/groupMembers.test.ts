@@ -26,9 +26,9 @@ test('the user comes first, and equal names get different numbers', () => {
   expect(listMembers(points, points[1].id, CREATION_TIME_MS).map(member => member.name)).toEqual([
     'Zala',
     'Črt',
+    'Jože #12',
     'Jože #147',
     'joze #247',
-    'Jože #12',
   ]);
 });
 

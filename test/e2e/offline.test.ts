@@ -12,7 +12,7 @@ test('a saved ground shows its tiles and boundaries after a reload without a con
   await pressButton(/^LPN Jelenov Log/);
   await pressButton('Save for offline');
   await pressButton('Download');
-  await waitForText(/^Saved .* MB$/);
+  await waitForText(/^Saved .*\sMB$/);
 
   await updateDevice({ isOnline: false });
   await page.reload();

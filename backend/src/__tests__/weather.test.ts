@@ -81,6 +81,17 @@ test('a provider that never answers gives 503', async () => {
   expect(responses.map(response => response.statusCode)).toEqual([503, 503]);
 });
 
+test('a failed key is not requested again at once', async () => {
+  relay.overrideProvider(reply => reply.code(500).send());
+  await relay.sendRequest(WEATHER_PATH);
+  await relay.sendRequest(WEATHER_PATH);
+  expect(relay.providerRequests).toHaveLength(1);
+
+  relay.overrideProvider(null);
+  relay.advanceMinutes(1);
+  expect((await relay.sendRequest(WEATHER_PATH)).statusCode).toBe(200);
+});
+
 test.each([403, 429])('status %i suspends the requests for all keys', async status => {
   relay.overrideProvider(reply => reply.code(status).send());
   await relay.sendRequest(WEATHER_PATH);

@@ -27,6 +27,8 @@ export function createWeatherService(
 ): (point: ForecastPoint) => Promise<WeatherResponse> {
   const fetchForecast = createMetClient(config, log);
   const records = new LruMap<CacheRecord>(MAX_RECORD_COUNT);
+  // Separate, so that failed requests for new keys do not evict the forecasts that bridge an outage.
+  const failureRecords = new LruMap<CacheRecord>(MAX_RECORD_COUNT);
   const pendingRefreshes = new Map<string, Promise<CacheRecord>>();
 
   async function refreshRecord(key: string, point: ForecastPoint): Promise<CacheRecord> {
@@ -36,17 +38,14 @@ export function createWeatherService(
       forecast: forecast ?? previous,
       refreshAtMs: forecast?.expiresAtMs ?? Date.now() + RETRY_DELAY_MS,
     };
-    // Failed requests for new keys must not evict the forecasts that bridge an outage.
-    if (record.forecast) {
-      records.set(key, record);
-    }
+    (record.forecast ? records : failureRecords).set(key, record);
     pendingRefreshes.delete(key);
     return record;
   }
 
   function getRecord(point: ForecastPoint): CacheRecord | Promise<CacheRecord> {
     const key = getForecastKey(point);
-    const record = records.get(key);
+    const record = records.get(key) ?? failureRecords.get(key);
     if (record && Date.now() < record.refreshAtMs) {
       return record;
     }

@@ -61,24 +61,22 @@ export const RadarOverlay = memo(function RadarOverlayContent({
         {marker && <Circle cx={marker.x} cy={marker.y} r={4.5} fill={colors.accent} />}
       </Svg>
       {towns.map(({ name, x, y, isLabelAbove }) => (
-        <AppText
+        <View
           key={name}
-          variant="small"
-          allowFontScaling={false}
-          isCentered
           style={[styles.label, { left: x - LABEL_WIDTH / 2, top: y + (isLabelAbove ? -19 : 2) }]}
         >
-          {name}
-        </AppText>
+          <AppText variant="small" allowFontScaling={false} isCentered style={styles.labelText}>
+            {name}
+          </AppText>
+        </View>
       ))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  label: {
-    position: 'absolute',
-    width: LABEL_WIDTH,
+  label: { position: 'absolute', width: LABEL_WIDTH },
+  labelText: {
     textShadowColor: colors.screenBackground,
     textShadowOffset: { width: 0, height: 1 },
     textShadowRadius: 2,

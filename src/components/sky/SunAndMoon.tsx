@@ -44,19 +44,19 @@ export function SunAndMoon({
       <Row gap="md">
         <MoonDisc skyDay={skyDay} />
         <View style={styles.moonText}>
-          <Row isWrapping style={styles.line}>
+          <View style={styles.line}>
             <AppText variant="title">{t(`sky.phases.${skyDay.moonPhase}`)}</AppText>
             <AppText variant="caption" color="hintText">
               {t('sky.illumination', { percent: Math.round(skyDay.moonIllumination * 100) })}
             </AppText>
-          </Row>
-          <Row gap="md" isWrapping style={styles.line}>
+          </View>
+          <View style={styles.line}>
             {MOON_EVENTS.map(event => (
               <AppText key={event} variant="caption" color="secondaryText" isTabular>
                 {`${t(`sky.events.${event}`)} ${formatEvent(skyDay[event])}`}
               </AppText>
             ))}
-          </Row>
+          </View>
         </View>
       </Row>
     </View>
@@ -66,5 +66,5 @@ export function SunAndMoon({
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
   moonText: { flex: 1 },
-  line: { rowGap: 0 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
 });

@@ -38,9 +38,10 @@ export const backup = {
     notBackup:
       'To ni varnostna kopija Zalaza; njeno ime se začne z »Zalaz-backup«. Izvožen seznam (Excel, JSON, GPX ali KML) odprite v meniju Seznami › Uvozi.',
     damaged: 'Kopija je nepopolna ali poškodovana. Prenesite jo znova ali izberite drugo.',
-    newerVersion: 'Kopija je iz novejšega Zalaza. Posodobite aplikacijo in poskusite znova.',
+    newerVersion:
+      'Kopija je iz novejše različice Zalaza. Posodobite aplikacijo in poskusite znova.',
     unsafePath:
-      'Kopija se sklicuje na datoteke zunaj nje, zato obnovitev ni varna. Izberite kopijo, kakršno je ustvaril Zalaz.',
+      'Kopija se sklicuje na zunanje datoteke, zato obnovitev ni varna. Izberite kopijo, kakršno je ustvaril Zalaz.',
     insufficientSpace:
       'V telefonu je premalo prostora. Sprostite vsaj {{size}} in poskusite znova.',
   },

@@ -13,7 +13,7 @@ export const planning = {
     inDays_two: 'Čez {{count}} dneva',
     inDays_few: 'Čez {{count}} dni',
     inDays_other: 'Čez {{count}} dni',
-    started: 'Začeto',
+    started: 'V teku',
     ended: 'Končano',
   },
   ground: 'Lovišče: {{name}} ({{code}})',
@@ -21,7 +21,7 @@ export const planning = {
   forecastOutOfRange: 'Napoved še ne sega do tega dne. Na voljo je za približno devet dni.',
   seasons: {
     title: 'Lovne dobe na dan {{date}}',
-    showOpen: 'Druge odprte vrste ({{speciesCount}})',
+    showOpen: 'Druge vrste v lovni dobi ({{speciesCount}})',
     warnings: {
       closedSeason: '{{species}}: na dan {{date}} je lovopust.',
       protectedSpecies: '{{species}}: zavarovana vrsta, ki nima lovne dobe.',
@@ -44,7 +44,7 @@ export const planning = {
     slider: 'Ura napovedi',
     previousHour: 'Uro prej',
     nextHour: 'Uro pozneje',
-    drift: 'Vaš vonj nese proti {{direction}}.',
+    drift: 'Veter nese vaš vonj proti {{direction}}.',
     directions: {
       n: 'severu',
       ne: 'severovzhodu',

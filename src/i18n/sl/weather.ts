@@ -68,7 +68,7 @@ export const weather = {
     searching: 'Iskanje vašega položaja …',
     usePosition: 'Uporabi moj položaj',
     pickEntry: 'Izberi vnos',
-    useMapCenter: 'Uporabi sredino zemljevida',
+    useMapCenter: 'Sredina zemljevida',
     sources: {
       position: 'Moj položaj',
       lastPosition: 'Zadnji znani položaj',

@@ -1,9 +1,9 @@
-import { startOfMinute } from 'date-fns/startOfMinute';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import { useNow } from '../../hooks/common/useNow';
 import type { WeatherState } from '../../hooks/weather/useWeather';
+import { getForecastAgeMs } from '../../services/weather/forecast';
 import { Banner } from '../common/Banner';
 
 /** Exceeds the cache lifetimes of the app and the backend together, so the provider has failed. */
@@ -18,7 +18,7 @@ export function ForecastBanner({ weather }: { weather: WeatherState }): ReactEle
   if (!forecast) {
     return null;
   }
-  const ageMs = now.getTime() - startOfMinute(forecast.fetchedAt).getTime();
+  const ageMs = getForecastAgeMs(forecast, now);
   const failure =
     weather.failure ?? (ageMs > MAX_EXPECTED_AGE_MS && !isLoading ? 'requestFailed' : null);
   const sentences = [

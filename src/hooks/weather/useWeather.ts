@@ -48,17 +48,22 @@ export function useWeather(point: GeoPoint | null): WeatherState {
   });
   const records = cache.data ?? [];
   const freshRecord = records.find(record => record.key === key && isWeatherFresh(record, now));
+  const canFetch = !!key && isVisible && isOnline && !cache.isPending;
 
   const request = useQuery({
     queryKey: [WEATHER_QUERY_KEY, 'request', key],
     async queryFn() {
       const record = await fetchWeather(platform, point!);
       // On a full disk the forecast is still displayed.
-      const nextRecords = await storeWeather(platform.keyValueStore, record).catch(() => [record]);
+      const nextRecords = await storeWeather(platform.keyValueStore, record).catch(() => [
+        record,
+        ...records,
+      ]);
       queryClient.setQueryData(CACHE_QUERY_KEY, nextRecords);
       return null;
     },
-    enabled: !!key && isVisible && isOnline && !cache.isPending && !freshRecord,
+    // A failed manual refresh is retried too, or its banner would last until the record expires.
+    enabled: ({ state }) => canFetch && (!freshRecord || state.status === 'error'),
     refetchInterval: RETRY_INTERVAL_MS,
     staleTime: 0,
     gcTime: 0,

@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import {
   decodeStep,
   getRemainingSteps,
@@ -17,6 +18,11 @@ export interface Forecast {
 
 export function decodeForecast({ fetchedAt, isSample, hourly, daily }: WeatherResponse): Forecast {
   return { fetchedAt, isSample, steps: hourly.map(decodeStep), days: daily };
+}
+
+/** `now` is rounded down to the minute. */
+export function getForecastAgeMs({ fetchedAt }: Forecast, now: Date): number {
+  return now.getTime() - startOfMinute(fetchedAt).getTime();
 }
 
 /** Drops past steps and days, so that `steps[0]` is the current one. Null when no step remains. */

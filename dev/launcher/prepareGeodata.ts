@@ -17,6 +17,7 @@ export async function prepareGeodata({ isLive }: { isLive: boolean }): Promise<s
     return path.dirname(config.outputPath);
   }
   console.log(`${MISSING_SOURCE_MESSAGE} The preview shows sample grounds.`);
-  writeFileAtomically(SAMPLE_OUTPUT_PATH, JSON.stringify(encodeGrounds(generateSampleGrounds())));
+  const sampleData = { ...encodeGrounds(generateSampleGrounds()), isSample: true };
+  writeFileAtomically(SAMPLE_OUTPUT_PATH, JSON.stringify(sampleData));
   return path.dirname(SAMPLE_OUTPUT_PATH);
 }

@@ -29,6 +29,8 @@ export interface GroundData {
   precision: number;
   /** Encoded polylines. An arc is a stretch of boundary, stored once for both of its sides. */
   arcsByLevel: string[][];
+  /** The grounds are invented, which the map then says instead of crediting a source. */
+  isSample?: boolean;
 }
 
 export interface GroundDataSource {

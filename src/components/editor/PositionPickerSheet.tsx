@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStoredValue } from '../../hooks/common/useStoredValue';
 import { useMapController } from '../../hooks/map/useMapController';
-import { STORED_MAP_CAMERA } from '../../services/map/mapCamera';
+import { GROUND_ZOOM } from '../../services/map/mapCamera';
 import { colors, spacing } from '../../theme';
 import type { GeoPoint } from '../../types/geo';
 import { Button } from '../common/Button';
@@ -11,8 +10,6 @@ import { Sheet } from '../common/Sheet';
 import { GroundMap } from '../map/GroundMap';
 
 const INITIAL_ZOOM = 16;
-/** Below this zoom level the crosshair covers more than 400 m. */
-const MIN_SELECTION_ZOOM = 13;
 
 interface PositionPickerSheetProps {
   /** Without it, the map starts from the camera of the Map tab. */
@@ -29,9 +26,7 @@ export function PositionPickerSheet({
   const { t } = useTranslation();
   const controller = useMapController();
   const { viewport, camera } = controller;
-  const { value, isError } = useStoredValue(STORED_MAP_CAMERA);
-  const storedCamera = isError ? STORED_MAP_CAMERA.defaultValue : value;
-  const point = viewport && viewport.zoom >= MIN_SELECTION_ZOOM ? viewport.center : null;
+  const point = viewport && viewport.zoom >= GROUND_ZOOM ? viewport.center : null;
 
   return (
     <Sheet
@@ -50,7 +45,7 @@ export function PositionPickerSheet({
       <View style={styles.map}>
         <GroundMap
           controller={controller}
-          initialCamera={initialPoint ? { center: initialPoint, zoom: INITIAL_ZOOM } : storedCamera}
+          initialCamera={initialPoint ? { center: initialPoint, zoom: INITIAL_ZOOM } : undefined}
           hasCrosshair
           onPress={camera.showPoint}
         />

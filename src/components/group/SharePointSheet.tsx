@@ -29,6 +29,15 @@ export function SharePointSheet({
   const { target, openStep, selectTarget } = draft;
   const submission = useShareSubmission(draft, fix);
   const { inaccurateFix, locationFailure, shareFailure } = submission;
+  // Not nested in the sheet: iOS can freeze when an invite link unmounts two modals at once.
+  if (locationFailure) {
+    return (
+      <LocationFailureDialog
+        failure={locationFailure}
+        onClose={submission.dismissLocationFailure}
+      />
+    );
+  }
   return (
     <Sheet
       title={t('group.share.label')}
@@ -94,12 +103,6 @@ export function SharePointSheet({
         enterKeyHint="done"
         onChangeText={draft.changeNote}
       />
-      {locationFailure && (
-        <LocationFailureDialog
-          failure={locationFailure}
-          onClose={submission.dismissLocationFailure}
-        />
-      )}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TILE_LAYER_IDS } from '../../data/tileLayers';
+import { useBoundaryCredit } from '../../hooks/map/useBoundaryCredit';
 import { useMapLayers } from '../../hooks/map/useMapLayers';
 import type { MapViewport } from '../../platform/map';
 import { Sheet } from '../common/Sheet';
@@ -16,6 +17,7 @@ interface LayerSheetProps {
 
 export function LayerSheet({ viewport, onClose, children }: LayerSheetProps): ReactElement {
   const { t } = useTranslation();
+  const boundaryCredit = useBoundaryCredit();
   const { layers, updateLayers } = useMapLayers();
   return (
     <Sheet title={t('map.layers.title')} onClose={onClose}>
@@ -23,7 +25,7 @@ export function LayerSheet({ viewport, onClose, children }: LayerSheetProps): Re
         <SwitchRow
           icon="vector-polygon"
           title={t('map.layers.boundaries')}
-          subtitle={t('map.boundaryCredit')}
+          subtitle={boundaryCredit}
           value={layers.showsBoundaries}
           onValueChange={showsBoundaries => updateLayers(() => ({ showsBoundaries }))}
         />

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useBoundaryCredit } from '../../hooks/map/useBoundaryCredit';
 import { useMapLayers } from '../../hooks/map/useMapLayers';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 
 export function MapCredits(): ReactElement | null {
   const { t } = useTranslation();
+  const boundaryCredit = useBoundaryCredit();
   const { showsBoundaries, tileLayerIds } = useMapLayers().layers;
   const creditLines = [
     tileLayerIds.length > 0 && t('offline.shortCredit'),
-    showsBoundaries && t('map.boundaryCredit'),
+    showsBoundaries && boundaryCredit,
   ].filter(Boolean);
   if (creditLines.length === 0) {
     return null;

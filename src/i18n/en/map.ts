@@ -7,6 +7,7 @@ export const map = {
   offline: 'Offline – layers may be missing',
   boundariesFailed: 'The ground boundaries could not be loaded.',
   markersFailed: 'Your markers could not be loaded.',
+  sampleBoundaries: 'Sample boundaries',
   boundaryCredit: 'Vir: Zavod za gozdove Slovenije',
   cluster_one: '{{count}} entry',
   cluster_other: '{{count}} entries',

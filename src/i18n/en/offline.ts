@@ -62,7 +62,7 @@ export const offline = {
     title: 'Cache',
     size: '{{size}} in use',
     description:
-      'Holds the orthophoto you have viewed (up to {{maxSize}}) and temporary files. Clearing it keeps your entries, photos and offline maps.',
+      'Holds the orthophoto you have viewed (up to {{maxSize}}), forecasts, radar images and temporary files. Clearing it keeps your entries, photos and offline maps.',
     clear: 'Clear cache',
     cleared: 'Cache cleared',
     clearFailed: 'Some files could not be deleted. Try again.',

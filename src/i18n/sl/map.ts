@@ -7,6 +7,7 @@ export const map = {
   offline: 'Brez povezave – sloji lahko manjkajo',
   boundariesFailed: 'Mej lovišč ni bilo mogoče naložiti.',
   markersFailed: 'Vaših oznak ni bilo mogoče naložiti.',
+  sampleBoundaries: 'Vzorčne meje',
   boundaryCredit: 'Vir: Zavod za gozdove Slovenije',
   cluster_one: '{{count}} vnos',
   cluster_two: '{{count}} vnosa',

@@ -64,7 +64,7 @@ export const offline = {
     title: 'Predpomnilnik',
     size: 'Zasedeno: {{size}}',
     description:
-      'Hrani ortofoto, ki ste si ga ogledali (do {{maxSize}}), in začasne datoteke. Če ga počistite, vaši vnosi, fotografije in shranjeni zemljevidi ostanejo.',
+      'Hrani ortofoto, ki ste si ga ogledali (do {{maxSize}}), napovedi, radarske slike in začasne datoteke. Če ga počistite, vaši vnosi, fotografije in shranjeni zemljevidi ostanejo.',
     clear: 'Počisti predpomnilnik',
     cleared: 'Predpomnilnik je počiščen',
     clearFailed: 'Nekaterih datotek ni bilo mogoče izbrisati. Poskusite znova.',

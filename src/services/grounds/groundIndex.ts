@@ -13,7 +13,7 @@ import { createViewportShapeSelector, type ShapeViewport } from './viewportShape
 type PositionEstimate = Omit<LocationFix, 'timestampMs'>;
 
 /** Hit tests and distances use the finest level of detail. */
-export interface GroundIndex {
+export interface GroundIndex extends Pick<GroundData, 'isSample'> {
   /** In the order of their codes. */
   grounds: readonly HuntingGround[];
   findGroundAtPoint(point: GeoPoint): HuntingGround | null;
@@ -66,6 +66,7 @@ export function createGroundIndex(data: GroundData): GroundIndex {
 
   return {
     grounds,
+    isSample: data.isSample,
     findGroundAtPoint,
     getGroundPosition,
     getGroundShape(groundCode) {

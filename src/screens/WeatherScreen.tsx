@@ -26,7 +26,9 @@ export default function WeatherScreen(): ReactElement {
   const location = useWeatherLocation();
   const { point } = location;
   const weather = useWeather(point);
-  const radar = useRadarLoop(layer);
+  // Both layers are downloaded, so that either is available once the signal is lost.
+  const radars = { precipitation: useRadarLoop('precipitation'), hail: useRadarLoop('hail') };
+  const radar = radars[layer];
   const { isInViewport, onLayout, onScroll } = useViewportPresence();
 
   async function refreshData(): Promise<void> {

@@ -1,10 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { buildWeatherResponse } from '../fakes/fakeWeatherBackend';
 import { seedList } from '../support/factories';
 import { openWeatherTab } from '../support/openWeatherTab';
 import {
   openDrawerItem,
   openTab,
   pressButton,
+  pressControl,
   restartApp,
   updateDevice,
 } from '../support/renderApp';
@@ -77,4 +79,31 @@ test('without the location permission, the map centre or an entry is used', asyn
   await waitFor(() =>
     expect(backend.weatherQueries).toEqual(['?lat=46.12&lon=14.97', '?lat=46.37&lon=14.11']),
   );
+});
+
+test('a north-east wind turns every arrow from south to south-west', async () => {
+  await openWeatherTab();
+  await pressControl('radio', 'Daily');
+  expect(screen.getByLabelText(/^Mon, .*From the north-east/)).toBeOnTheScreen();
+  for (const arrow of screen.getAllByTestId('wind-arrow')) {
+    expect(arrow).toHaveStyle({ transform: [{ rotate: '45deg' }] });
+  }
+});
+
+test('old data from the backend is displayed with its true age', async () => {
+  const { platform, backend } = await openWeatherTab({ isOnline: false });
+  const data = buildWeatherResponse(new Date('2027-01-15T05:30'));
+  backend.overrideResponse = path => path === '/weather' && { status: 200, data };
+  await updateDevice(platform, { isOnline: true });
+  expect(await screen.findByText(/^Weather service offline.* 4 h/)).toBeOnTheScreen();
+});
+
+test('offline at another position, the nearest forecast is displayed with its distance', async () => {
+  const { platform } = await openWeatherTab();
+  await screen.findByText(WIND_TEXT);
+  await updateDevice(platform, {
+    isOnline: false,
+    position: { lat: 45.94, lon: 14.9, accuracyMeters: 6 },
+  });
+  expect(await screen.findByText(/for a place 2\.2\skm away \(S\)/)).toBeOnTheScreen();
 });

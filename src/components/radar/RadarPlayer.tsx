@@ -20,6 +20,8 @@ import { RadarLegend } from './RadarLegend';
 import { RadarMap } from './RadarMap';
 
 const MAX_CURRENT_AGE_MS = 20 * 60_000;
+/** A loop spans about two hours, in which whole hours would understate the age by up to a half. */
+const MAX_AGE_IN_MINUTES = 180;
 
 interface RadarPlayerProps {
   layer: RadarLayer;
@@ -47,12 +49,20 @@ export function RadarPlayer({
   );
   const { time } = frames[frameIndex];
   const timeText = isSameDay(time, now) ? formatTime(time) : formatDateTime(time);
+
+  function formatFrameAge(ageMs: number): string {
+    const count = Math.floor(ageMs / 60_000);
+    return count >= 60 && count < MAX_AGE_IN_MINUTES
+      ? t('common.minutesAgo', { count })
+      : formatAge(ageMs);
+  }
+
   return (
     <>
       {loopAgeMs > MAX_CURRENT_AGE_MS && (
         <Banner
           icon="clock-alert-outline"
-          message={t('radar.outdated', { age: formatAge(loopAgeMs) })}
+          message={t('radar.outdated', { age: formatFrameAge(loopAgeMs) })}
         />
       )}
       <Card style={styles.card}>
@@ -65,7 +75,7 @@ export function RadarPlayer({
             color={frameAgeMs > MAX_CURRENT_AGE_MS ? 'statusWarning' : 'hintText'}
             style={styles.age}
           >
-            {formatAge(frameAgeMs)}
+            {formatFrameAge(frameAgeMs)}
           </AppText>
           {isSample && <Badge label={t('radar.sample')} color="statusWarning" />}
         </Row>

@@ -66,7 +66,7 @@ export function CurrentConditions({ step }: { step: ForecastStep }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  temperature: { fontSize: 54, lineHeight: 60, fontWeight: '200' },
+  temperature: { fontSize: 54, lineHeight: 60, fontWeight: '300' },
   fill: { flex: 1 },
   wind: {
     paddingHorizontal: spacing.md,

@@ -50,10 +50,10 @@ export function WindNotes({
           {t('planning.wind.earlierStep', { time: formatTime(step.time) })}
         </AppText>
       )}
+      <ForecastBanner weather={weather} />
       <AppText variant="caption" color="hintText">
         {`${t('planning.wind.regional')} ${t('weather.credits.forecast')}.`}
       </AppText>
-      <ForecastBanner weather={weather} />
       <DataAge forecast={weather.forecast} />
     </View>
   );

@@ -7,7 +7,7 @@ jest.mock(
 );
 
 // The first query for a lazily loaded screen also waits for Babel to transform its modules.
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 // The drawer library reads InteractionManager, whose first access logs a deprecation warning.
 const consoleWarn = jest.spyOn(console, 'warn').mockImplementation(() => {});

@@ -63,6 +63,7 @@ export function EntryMap({
         controller={controller}
         highlightedGroundCode={highlightedGround?.groundCode}
         hasCrosshair={hasCrosshair}
+        hasMarkerPriority={!!selectedEntry}
         markers={[...entryMarkers, ...markers, ...measured.markers]}
         polygons={[...polygons, ...measured.polygons]}
         polylines={measured.polylines}

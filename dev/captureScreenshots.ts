@@ -18,7 +18,7 @@ async function captureScreens({
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
   }
 
-  await loadSampleLists(14);
+  await loadSampleLists(10);
   await waitForText('Red deer');
   await saveScreenshot('seasons');
 
@@ -29,10 +29,7 @@ async function captureScreens({
   await openTab('Map');
   await pressButton('Locate me');
   await waitForText(/GPS\s±/);
-  for (let stepIndex = 0; stepIndex < 3; stepIndex += 1) {
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await pressButton('Zoom out');
-  }
+  await pressButton('Preža 1');
   await saveScreenshot('map');
 
   await pressButton('New entry');
